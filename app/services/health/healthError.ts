@@ -1,0 +1,30 @@
+/**
+ * - refused: the store denies access to one metric.
+ * - suspended: the phone is locked or the app is in the background.
+ * - quota: the store's rate limit was reached.
+ */
+export type HealthErrorCode = "refused" | "suspended" | "quota"
+
+export class HealthError extends Error {
+  readonly code: HealthErrorCode
+
+  constructor(code: HealthErrorCode, message: string) {
+    super(message)
+    this.name = "HealthError"
+    this.code = code
+  }
+}
+
+export function isHealthError(error: unknown, code: HealthErrorCode): boolean {
+  return error instanceof HealthError && error.code === code
+}
+
+/** Resolves to `fallback` if the store refuses `query`. Every other error propagates. */
+export async function catchRefusal<T, F>(query: Promise<T>, fallback: F): Promise<T | F> {
+  try {
+    return await query
+  } catch (error) {
+    if (isHealthError(error, "refused")) return fallback
+    throw error
+  }
+}

@@ -1,0 +1,88 @@
+import { ECG_CLASSIFICATIONS, ECG_LABELS, type EcgClassification } from "@/constants/ecgLabels"
+import type { MetricDef } from "@/constants/metrics"
+import type { Sample } from "@/services/health/sample"
+import { type EpochDay, formatIsoDate, getMonthStart, getWeekStart } from "@/utils/calendar"
+import { groupBy } from "@/utils/collections"
+import type { YieldIfDue } from "@/utils/scheduling"
+import { getLocalDay, type TimeZone } from "@/utils/timeZone"
+
+import { computeFigures } from "./figures"
+import { createSeriesCollector } from "./seriesCollector"
+import {
+  type Figures,
+  type MetricStats,
+  type StatsPeriod,
+  type StatsRow,
+  VALUE_SERIES,
+} from "./statsRow"
+
+export interface StatsAccumulator {
+  /** Samples must ascend by start, within a call and across calls. */
+  addSamples(samples: readonly Sample[]): void
+  computeStats(): Promise<MetricStats>
+}
+
+const NO_FIGURES = { mean: null, median: null, min: null, max: null, stdDev: null }
+
+/** `firstDay` is the start of the "all" period. */
+export function createStatsAccumulator(
+  metric: MetricDef,
+  firstDay: EpochDay,
+  timeZone: TimeZone,
+  yieldIfDue: YieldIfDue,
+): StatsAccumulator {
+  const collectors = VALUE_SERIES[metric.kind].map(({ name, field }) => ({
+    series: name,
+    collector: createSeriesCollector(field, timeZone),
+  }))
+  const recordings: { day: EpochDay; classification: EcgClassification }[] = []
+
+  async function computeRows(
+    period: StatsPeriod,
+    getPeriodStart: (day: EpochDay) => EpochDay,
+  ): Promise<StatsRow[]> {
+    const rows: StatsRow[] = []
+
+    function addRow(series: string, startDay: EpochDay, figures: Figures): void {
+      const periodStart = formatIsoDate(startDay)
+      rows.push({ metricKey: metric.key, series, period, periodStart, ...figures })
+    }
+
+    for (const { series, collector } of collectors) {
+      const groups = groupBy(collector.getChunks(), ({ day }) => getPeriodStart(day))
+      for (const [startDay, group] of groups) {
+        await yieldIfDue()
+        const chunks = group.map(({ chunk }) => chunk)
+        addRow(series, startDay, await computeFigures(chunks, metric.decimals, yieldIfDue))
+      }
+    }
+
+    const byClassification = groupBy(recordings, ({ classification }) => classification)
+    for (const classification of ECG_CLASSIFICATIONS) {
+      const classified = byClassification.get(classification) ?? []
+      for (const [startDay, group] of groupBy(classified, ({ day }) => getPeriodStart(day))) {
+        await yieldIfDue()
+        addRow(ECG_LABELS[classification], startDay, { count: group.length, ...NO_FIGURES })
+      }
+    }
+    return rows
+  }
+
+  return {
+    addSamples(samples) {
+      for (const { collector } of collectors) collector.addSamples(samples)
+      if (metric.kind !== "ecg") return
+      for (const { start, ecg } of samples) {
+        if (!ecg) continue
+        recordings.push({ day: getLocalDay(start, timeZone), classification: ecg.classification })
+      }
+    },
+
+    computeStats: async () => ({
+      all: await computeRows("all", () => firstDay),
+      week: await computeRows("week", getWeekStart),
+      month: await computeRows("month", getMonthStart),
+      day: await computeRows("day", (day) => day),
+    }),
+  }
+}
