@@ -22,8 +22,8 @@ module.exports = defineConfig([
         {
           "alphabetize": { order: "asc", caseInsensitive: true },
           "newlines-between": "always",
-          "groups": [["builtin", "external"], "internal", ["parent", "sibling", "index"]],
-          "pathGroups": [{ pattern: "{@,@assets}/**", group: "internal" }],
+          "groups": ["builtin", "external", "internal", "parent", "sibling"],
+          "pathGroups": [{ pattern: "@/**", group: "internal" }],
           "pathGroupsExcludedImportTypes": ["builtin"],
         },
       ],

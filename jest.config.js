@@ -1,6 +1,5 @@
 const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/app/$1",
-  "^@assets/(.*)$": "<rootDir>/assets/$1",
 }
 
 /** @type {import("jest").Config} */

@@ -2,6 +2,7 @@ import {
   addMonths,
   DAY_MS,
   type EpochDay,
+  formatIsoDate,
   getYear,
   getYearStart,
   type IsoDate,
@@ -23,6 +24,8 @@ export type RangeSelection =
   | { preset: "week" | "month" | "year" }
   | { preset: "custom"; startDate: IsoDate; endDate: IsoDate }
   | { preset: "calendarYear"; year: number }
+
+export type CustomRangeSelection = Extract<RangeSelection, { preset: "custom" }>
 
 export const MAX_SPAN_YEARS = 20
 
@@ -88,5 +91,21 @@ export function getRangeDays(
   return {
     firstDay: getLocalDay(range.start, timeZone),
     lastDay: getLocalDay(Math.max(range.start, range.end - 1), timeZone),
+  }
+}
+
+export function selectDays(firstDay: EpochDay, lastDay: EpochDay): CustomRangeSelection {
+  return { preset: "custom", startDate: formatIsoDate(firstDay), endDate: formatIsoDate(lastDay) }
+}
+
+export function selectLastMonths(monthCount: number, today: EpochDay): CustomRangeSelection {
+  return selectDays(addMonths(today, -monthCount), today)
+}
+
+/** Moves the start of `range` forward to `earliestStart`, but not past its end. */
+export function limitRangeStart(range: TimeRange, earliestStart: number | null): TimeRange {
+  return {
+    start: Math.min(Math.max(range.start, earliestStart ?? -Infinity), range.end),
+    end: range.end,
   }
 }

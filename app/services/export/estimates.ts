@@ -29,3 +29,10 @@ export function estimateTokenCount(
 ): number {
   return Math.round(estimateOutputBytes(output, scope) / BYTES_PER_TOKEN[output.aiDepth])
 }
+
+export const AI_SIZE_LIMIT_BYTES = 50_000_000
+
+export function exceedsAiSizeLimit(output: OutputSelection, scope: ScopeSize): boolean {
+  const isComplete = output.kind === "ai" && output.aiDepth === "complete"
+  return isComplete && estimateOutputBytes(output, scope) > AI_SIZE_LIMIT_BYTES
+}

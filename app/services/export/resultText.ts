@@ -1,4 +1,4 @@
-import { NO_DATA_OR_ACCESS } from "@/constants/notices"
+import { describeUnsupported, NO_DATA_OR_ACCESS } from "@/constants/notices"
 import type { Sample } from "@/services/health/sample"
 import { type Figures, listFigures } from "@/services/stats/statsRow"
 
@@ -8,7 +8,7 @@ import type { MetricResult } from "./writer"
 
 /** Says why a metric has no samples. */
 export function describeAbsence({ status }: MetricResult, storeName: string): string {
-  if (status === "unsupported") return `${storeName} does not hold this metric`
+  if (status === "unsupported") return describeUnsupported(storeName)
   return status === "refused" ? "Access not allowed" : NO_DATA_OR_ACCESS
 }
 

@@ -9,7 +9,7 @@ import type { Sample } from "./sample"
 export type PageReader = () => Promise<readonly Sample[] | null>
 
 export function createPageReader(
-  source: HealthSource,
+  source: Pick<HealthSource, "readPage">,
   metricKey: MetricKey,
   range: TimeRange,
   pageSize: number = PAGE_SIZE,

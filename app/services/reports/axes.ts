@@ -6,6 +6,7 @@ import {
   getYear,
   getYearStart,
 } from "@/utils/calendar"
+import { roundToDecimals } from "@/utils/numbers"
 
 import { formatDayAndMonth, formatMonth } from "./reportText"
 
@@ -20,6 +21,7 @@ export interface Axis {
   ticks: Tick[]
 }
 
+const STEP_FACTORS = [5, 2, 1, 0.5, 0.2, 0.1]
 const MAX_TIME_TICK_COUNT = 10
 const DAY_STEPS = [1, 2, 7, 14]
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24]
@@ -30,25 +32,30 @@ export function getAxisFraction({ min, max }: Axis, value: number): number {
   return (value - min) / (max - min)
 }
 
-/** Creates an axis with round ticks that contains `values`, even if they are all equal. */
-export function createValueAxis(values: readonly number[], intervalCount: number): Axis {
+function listValueTicks(min: number, max: number, step: number): Tick[] {
+  const decimals = Math.max(0, -Math.floor(Math.log10(step)))
+  const ticks: Tick[] = []
+  for (let index = Math.ceil(min / step); index * step <= max; index++) {
+    ticks.push({
+      value: index * step,
+      label: roundToDecimals(index * step, decimals).toFixed(decimals),
+    })
+  }
+  return ticks
+}
+
+/** Creates an axis that contains `values`, even if they are all equal, with round ticks. */
+export function createValueAxis(values: readonly number[], minTickCount: number): Axis {
   const dataMin = Math.min(...values)
   const dataMax = Math.max(...values)
-  // A least span keeps a nearly flat series from filling the chart's height.
-  const minimumSpan = Math.max(Math.abs(dataMax) * 0.02, 0.2)
-  const span = Math.max((dataMax - dataMin) * 1.1, minimumSpan)
-  const magnitude = 10 ** Math.floor(Math.log10(span / intervalCount))
-  const factor = [1, 2, 5].find((candidate) => candidate * magnitude * intervalCount >= span) ?? 10
-  const step = factor * magnitude
-  const firstIndex = Math.floor((dataMin + dataMax - span) / 2 / step)
-  const lastIndex = Math.ceil((dataMin + dataMax + span) / 2 / step)
-  const decimals = Math.max(0, -Math.floor(Math.log10(step)))
+  // A minimum span keeps a nearly flat series from filling the chart's height.
+  const span = Math.max((dataMax - dataMin) * 1.3, Math.abs(dataMax) * 0.03, 0.2)
+  const min = (dataMin + dataMax - span) / 2
+  const max = min + span
 
-  const ticks = Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) => {
-    const value = (firstIndex + index) * step
-    return { value, label: value.toFixed(decimals) }
-  })
-  return { min: firstIndex * step, max: lastIndex * step, ticks }
+  const magnitude = 10 ** Math.floor(Math.log10(span))
+  const candidates = STEP_FACTORS.map((factor) => listValueTicks(min, max, factor * magnitude))
+  return { min, max, ticks: candidates.find(({ length }) => length >= minTickCount) ?? [] }
 }
 
 function listDayTicks(firstDay: EpochDay, lastDay: EpochDay, step: number): Tick[] {

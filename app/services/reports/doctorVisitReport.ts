@@ -14,7 +14,8 @@ import { estimateChartReportBytes } from "./reportSize"
 import { createTrendChart, listChartedResults } from "./trendChart"
 import { createVitalsTable } from "./vitalsTable"
 
-const PLOT_HEIGHT = 54
+/** Four charts fit on a page of Letter. */
+const PLOT_HEIGHT = 36
 
 function createDoctorVisitWriter(context: WriterContext): Writer {
   let recentEcgs: Sample[] = []

@@ -28,7 +28,7 @@ export const VALUE_LABEL_WIDTH = 10
 export const TIME_LABEL_HEIGHT = 6
 
 const MAX_MARKER_COUNT = 40
-const TICK_SPACING = 7
+const TALL_PLOT_HEIGHT = 30
 const TIME_LABEL_HALF_WIDTH = 6
 
 export function getTimeX(box: Box, timeAxis: Axis, day: number): number {
@@ -94,7 +94,7 @@ function drawPointLabels(plot: Plot, projectPoint: (point: TrendPoint) => Point)
 export function drawPlot(plot: Plot): string {
   const { box, timeAxis, lines } = plot
   const means = lines.flatMap(({ runs }) => runs.flat().map(({ mean }) => mean))
-  const valueAxis = createValueAxis(means, Math.max(2, Math.floor(box.height / TICK_SPACING)))
+  const valueAxis = createValueAxis(means, box.height < TALL_PLOT_HEIGHT ? 2 : 3)
   const getY = (value: number): number =>
     box.y + box.height * (1 - getAxisFraction(valueAxis, value))
   const projectPoint = ({ day, mean }: TrendPoint): Point => ({

@@ -22,7 +22,7 @@ export interface ReportContent {
   addBody(flow: PageFlow): Promise<void>
 }
 
-const SIDE_MARGINS: Record<Orientation, number> = { portrait: 16, landscape: 9 }
+const BODY_WIDTHS: Record<Orientation, number> = { portrait: 178, landscape: 260 }
 const TOP_MARGIN = 15
 const BOTTOM_MARGIN = 19
 /** A page that is exactly as high as the paper can overflow by rounding and add a blank page. */
@@ -84,9 +84,9 @@ export async function printReport(content: ReportContent, context: WriterContext
   const paper = selectPaper(context.environment.getRegion(), orientation)
   const paperWidth = toMillimetres(paper.widthPoints)
   const paperHeight = toMillimetres(paper.heightPoints)
-  const sideMargin = SIDE_MARGINS[orientation]
+  const sideMargin = (paperWidth - BODY_WIDTHS[orientation]) / 2
   const bodyHeight = paperHeight - TOP_MARGIN - BOTTOM_MARGIN
-  const flow = createPageFlow(paperWidth - 2 * sideMargin, bodyHeight)
+  const flow = createPageFlow(BODY_WIDTHS[orientation], bodyHeight)
 
   flow.addBlock(createTitleBlock(title, flow.width, context))
   await content.addBody(flow)

@@ -13,7 +13,8 @@ import { type Block, createHeading, stackBlocks } from "./pageFlow"
 import { formatCount } from "./reportText"
 import { createTable, type TableColumn } from "./table"
 
-const CAPTION = "Days is the number of days with data. SD is the sample standard deviation."
+const CAPTION =
+  "Days is the number of days with data. SD is the sample standard deviation.\nEvery reading counts once, and a watch reads heart rate more often during workouts."
 
 /** The columns of the cells from `listFigureCells`. */
 export const FIGURE_COLUMNS: TableColumn[] = ["Days", ...FIGURE_HEADERS].map((header) => ({

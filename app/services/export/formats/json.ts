@@ -7,6 +7,7 @@ import { createTimestampFormatter } from "@/utils/timestamps"
 
 import { countScopeSamples, ECG_TRACE_BYTES, estimateStatsRowCount } from "../scopeSize"
 import type { Writer, WriterContext, WriterDefinition } from "../writer"
+
 import { buildFileHeader } from "./fileHeader"
 
 const METRIC_BYTES = 280

@@ -5,6 +5,7 @@ import { sumValues } from "@/utils/numbers"
 
 import { writeFile } from "../writeFile"
 import type { Writer, WriterContext, WriterDefinition } from "../writer"
+
 import { buildFileHeader } from "./fileHeader"
 
 const MANIFEST_BYTES = 5000

@@ -3,6 +3,7 @@ import { sumValues } from "@/utils/numbers"
 
 import { estimateStatsRowCount } from "../scopeSize"
 import type { MetricResult, WriterContext, WriterDefinition } from "../writer"
+
 import { renderJobFacts, renderStatsBlocks, writeMarkdown } from "./markdownBlocks"
 
 const HEADER_BYTES = 520

@@ -11,6 +11,7 @@ import { groupBy } from "@/utils/collections"
 import { describeAbsence, formatFigures } from "../resultText"
 import { writeFile } from "../writeFile"
 import type { MetricResult, WriterContext } from "../writer"
+
 import { buildFileHeader } from "./fileHeader"
 
 // Markdown files hold no source or device name, so nothing in them needs escaping.

@@ -6,6 +6,7 @@ import { createTimestampFormatter } from "@/utils/timestamps"
 
 import { countScopeSamples, ECG_TRACE_BYTES, estimateStatsRowCount } from "../scopeSize"
 import type { Writer, WriterContext, WriterDefinition } from "../writer"
+
 import {
   CREATE_SCHEMA,
   INSERT_METRIC,

@@ -1,6 +1,7 @@
 import { buildFileName } from "../../paths"
 import type { WriterDefinition } from "../../writer"
 import { writeMarkdown } from "../markdownBlocks"
+
 import { estimatePreambleBytes, renderPreamble } from "./aiPreamble"
 
 const COMPANION_NOTES = [

@@ -8,6 +8,7 @@ import { countScopeSamples, type ScopeSize } from "../../scopeSize"
 import type { MetricResult, Writer, WriterContext, WriterDefinition } from "../../writer"
 import { buildDailyTable } from "../dailyTable"
 import { renderTable, renderTableRow, writeMarkdown } from "../markdownBlocks"
+
 import { estimatePreambleBytes, renderPreamble } from "./aiPreamble"
 
 const ECG_HEADERS = [

@@ -3,6 +3,7 @@ import type { Sample } from "@/services/health/sample"
 import type { TimeZone } from "@/utils/timeZone"
 
 import type { FileHandle } from "../../ports"
+
 import { createReadingRowRenderer, listReadingColumns } from "./readingRows"
 import type { Column } from "./sheetXml"
 

@@ -3,6 +3,7 @@ import { FIGURE_HEADERS, isCountOnly, listFigures, type StatsRow } from "@/servi
 import { type EpochDay, parseIsoDate } from "@/utils/calendar"
 
 import type { DailyRow, DailyTable } from "../dailyTable"
+
 import { DATE_STYLE, GENERAL_STYLE, getDecimalStyle } from "./cellStyles"
 import { type Cell, type Column, toDateSerial } from "./sheetXml"
 

@@ -5,6 +5,7 @@ import { APP_NAME } from "@/constants/notices"
 
 import { writeFile } from "../../writeFile"
 import type { WriterContext } from "../../writer"
+
 import { appendHeaderStyle, NUMBER_FORMATS } from "./cellStyles"
 import { type Cell, renderSheetStart } from "./sheetXml"
 import { STATS_COLUMNS } from "./statsSheets"

@@ -4,6 +4,7 @@ import type { FileHandle } from "../../ports"
 import { countScopeSamples, estimateStatsRowCount, type ScopeSize } from "../../scopeSize"
 import type { MetricResult, Writer, WriterContext, WriterDefinition } from "../../writer"
 import { buildDailyTable } from "../dailyTable"
+
 import { openReadingSheets, type ReadingSheets } from "./readingSheets"
 import { type Cell, type Column, renderRow, renderSheetStart, SHEET_END } from "./sheetXml"
 import {

@@ -1,0 +1,17 @@
+import { zip } from "react-native-zip-archive"
+
+import type { Zipper } from "@/services/export/ports"
+
+import { resolveDirectory, resolveFile } from "./deviceFileSystem"
+
+/** The library removes the "file://" prefix, but leaves percent-encoding in place. */
+function toNativePath(uri: string): string {
+  return decodeURIComponent(uri).replace(/\/$/, "")
+}
+
+export const nativeZipper: Zipper = {
+  async zipDirectory(sourceDirectory, targetPath, signal) {
+    const source = toNativePath(resolveDirectory(sourceDirectory).uri)
+    await zip(source, toNativePath(resolveFile(targetPath).uri), { signal })
+  },
+}
