@@ -1,0 +1,23 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+
+import { Icon, type IconName } from "./Icon"
+import { Touchable } from "./Touchable"
+
+export interface IconButtonProps {
+  icon: IconName
+  label: string
+  onPress(): void
+}
+
+export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElement {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={22} />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center" },
+})
