@@ -3,6 +3,7 @@ import type { EcgTrace, Sample } from "@/services/health/sample"
 import { getErrorMessage } from "@/utils/errors"
 
 import { createFixedSource } from "../../test/support/fixedSource"
+
 import { type ArchiveFile, createTextReader } from "./archiveFiles"
 import { parseEcgCsv } from "./ecgCsv"
 import { readExportXml } from "./exportXml"

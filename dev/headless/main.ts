@@ -8,6 +8,7 @@ import { resolveRange } from "@/utils/ranges"
 
 import { createDevEnvironment } from "../environment"
 import { createNodePorts } from "../node/nodePorts"
+
 import { parseExportArguments } from "./arguments"
 import { openSource } from "./openSource"
 

@@ -10,6 +10,7 @@ import type { HealthSource } from "@/services/health/healthSource"
 import { createYieldIfDue } from "@/utils/scheduling"
 
 import { createStreamingZipper } from "../streamingZipper"
+
 import { renderPdf } from "./chromium"
 import { createNodeFileSystem } from "./nodeFileSystem"
 

@@ -7,6 +7,7 @@ import type { TimeRange } from "@/utils/ranges"
 import type { YieldIfDue } from "@/utils/scheduling"
 
 import { createFixedSource } from "../../test/support/fixedSource"
+
 import { createDayProfile } from "./dayProfile"
 import { generateReadings, type Reading } from "./dayReadings"
 import { generateEcgTrace } from "./ecgTrace"
