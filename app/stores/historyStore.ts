@@ -10,6 +10,7 @@ import {
 import { getJobDirectory, getTemporaryDirectory } from "@/services/export/paths"
 import type { Services } from "@/services/services"
 
+import { readJobRecord } from "./stateRecovery"
 import { createStateStorage } from "./stateStorage"
 import { EMPTY_STORED_STATE, type Settings, type StoredState } from "./storedState"
 
@@ -27,10 +28,9 @@ export interface HistoryState extends StoredState {
   updateSettings(change: Partial<Settings>): void
 }
 
-export const STORAGE_KEY = "heartsheet.state"
+const STORAGE_KEY = "heartsheet.state"
 
 function markInterrupted(job: ExportJob): ExportJob {
-  if (!isJobActive(job)) return job
   const errorMessage = "The app was closed before this export finished."
   return { ...job, state: "failed", failedStep: "Exporting", errorMessage }
 }
@@ -49,7 +49,13 @@ export function createHistoryStore(
 
         async loadHistory(): Promise<void> {
           await store.persist.rehydrate()
-          set({ jobs: get().jobs.map(markInterrupted) })
+          // Saves state that was rebuilt, so that the next launch need not rebuild it again.
+          set({})
+          for (const job of get().jobs.filter(isJobActive)) {
+            // A job that has a record did finish, and only saving that failed.
+            const record = await readJobRecord(job.id, fileSystem)
+            get().saveJob(record?.jobs[0] ?? markInterrupted(job), record?.files)
+          }
         },
 
         async deleteLeftovers() {

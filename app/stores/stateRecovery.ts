@@ -1,22 +1,24 @@
-import { EXPORTS_DIRECTORY, JOB_RECORD_FILE_NAME } from "@/services/export/paths"
+import { EXPORTS_DIRECTORY, getJobRecordPath } from "@/services/export/paths"
 import type { FileSystem } from "@/services/export/ports"
 
 import { EMPTY_STORED_STATE, parseStoredState, type StoredState } from "./storedState"
 
-/** Rebuilds the finished jobs from the records in their directories. It deletes nothing. */
+/** Resolves to the job and files that a finished job recorded, or to null if there is no readable record. */
+export function readJobRecord(jobId: string, fileSystem: FileSystem): Promise<StoredState | null> {
+  return fileSystem
+    .readText(getJobRecordPath(jobId))
+    .then(parseStoredState)
+    .catch(() => null)
+}
+
+/** Rebuilds the finished jobs from their records. The files of a job without one stay on disk. */
 export async function recoverStoredState(fileSystem: FileSystem): Promise<StoredState> {
   await fileSystem.createDirectory(EXPORTS_DIRECTORY)
   const entries = await fileSystem.listFiles(EXPORTS_DIRECTORY)
   const records: StoredState[] = []
-  for (const { relativePath } of entries) {
-    if (!relativePath.endsWith(`/${JOB_RECORD_FILE_NAME}`)) continue
-    try {
-      records.push(
-        parseStoredState(await fileSystem.readText(`${EXPORTS_DIRECTORY}/${relativePath}`)),
-      )
-    } catch {
-      // One unreadable record must not hide the others. Its files stay on disk.
-    }
+  for (const jobId of new Set(entries.map(({ relativePath }) => relativePath.split("/")[0]))) {
+    const record = await readJobRecord(jobId, fileSystem)
+    if (record) records.push(record)
   }
 
   const jobs = records.flatMap((record) => record.jobs)

@@ -2,7 +2,7 @@
 export type YieldIfDue = () => Promise<void>
 
 /** A timer can cost a whole frame on a phone, so work yields on a time budget, not on every call. */
-const TIME_BUDGET_MS = 16
+const TIME_BUDGET_MS = 12
 
 export function waitForTimeout(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs))

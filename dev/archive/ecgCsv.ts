@@ -23,6 +23,11 @@ function parseClassification(label: string): EcgClassification {
   return entry[1]
 }
 
+/** Joining the cells makes a decimal comma an error instead of a truncated value. */
+function joinCells(cells: readonly string[]): string {
+  return cells.filter(Boolean).join(",")
+}
+
 /** Parses a file under electrocardiograms/: header rows up to "Unit", then one voltage per row. */
 export function parseEcgCsv(text: string, uuid: string): { sample: Sample; trace: EcgTrace } {
   const { data: rows, errors } = parse<string[]>(text, {
@@ -32,7 +37,9 @@ export function parseEcgCsv(text: string, uuid: string): { sample: Sample; trace
   })
   if (errors.length > 0) throw new Error(`${errors[0].message}: expected comma-separated values`)
   const headerCount = rows.findIndex(([name]) => name === "Unit") + 1
-  const headers = new Map(rows.slice(0, headerCount).map(([name, value = ""]) => [name, value]))
+  const headers = new Map(
+    rows.slice(0, headerCount).map(([name, ...cells]) => [name, joinCells(cells)]),
+  )
 
   function getHeader(name: string): string {
     const value = headers.get(name)
@@ -49,10 +56,9 @@ export function parseEcgCsv(text: string, uuid: string): { sample: Sample; trace
   )
   if (samplingRateHz <= 0)
     throw new Error(`Sample Rate is ${samplingRateHz}: expected a positive number`)
-  // Joining the cells makes a decimal comma an error instead of a truncated value.
   const microvolts = rows
     .slice(headerCount)
-    .map((cells, index) => parseNumber(cells.filter(Boolean).join(","), `voltage ${index + 1}`))
+    .map((cells, index) => parseNumber(joinCells(cells), `voltage ${index + 1}`))
   if (microvolts.length === 0) throw new Error("the file is cut off: it has no voltages")
 
   const start = parseTimestamp(getHeader("Recorded Date"), "Recorded Date")

@@ -1,6 +1,6 @@
 import { zip } from "react-native-zip-archive"
 
-import type { Zipper } from "@/services/export/ports"
+import { ZIP_COMPRESSION_LEVEL, type Zipper } from "@/services/export/ports"
 
 import { resolveDirectory, resolveFile } from "./deviceFileSystem"
 
@@ -12,6 +12,9 @@ function toNativePath(uri: string): string {
 export const nativeZipper: Zipper = {
   async zipDirectory(sourceDirectory, targetPath, signal) {
     const source = toNativePath(resolveDirectory(sourceDirectory).uri)
-    await zip(source, toNativePath(resolveFile(targetPath).uri), { signal })
+    await zip(source, toNativePath(resolveFile(targetPath).uri), {
+      compressionLevel: ZIP_COMPRESSION_LEVEL,
+      signal,
+    })
   },
 }

@@ -19,9 +19,9 @@ export function createHandleTracker(fileSystem: FileSystem, sqlite: Sqlite): Han
     openHandles.add(handle)
     return {
       ...handle,
-      async close() {
-        await handle.close()
+      close() {
         openHandles.delete(handle)
+        return handle.close()
       },
     }
   }

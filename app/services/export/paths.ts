@@ -3,9 +3,6 @@ import type { ExportJob } from "./job"
 /** Holds one directory per job. */
 export const EXPORTS_DIRECTORY = "exports"
 
-/** The job and its files as JSON, written last. History is rebuilt from these if it is damaged. */
-export const JOB_RECORD_FILE_NAME = "job.json"
-
 export function getJobDirectory(jobId: string): string {
   return `${EXPORTS_DIRECTORY}/${jobId}`
 }
@@ -16,6 +13,11 @@ export function getOutputDirectory(jobId: string): string {
 
 export function getTemporaryDirectory(jobId: string): string {
   return `${getJobDirectory(jobId)}/tmp`
+}
+
+/** The job and its files as JSON, written last. History is rebuilt from these if it is damaged. */
+export function getJobRecordPath(jobId: string): string {
+  return `${getJobDirectory(jobId)}/job.json`
 }
 
 export function buildFileName(job: ExportJob, name: string, extension: string): string {

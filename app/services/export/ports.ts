@@ -48,6 +48,9 @@ export interface Sqlite {
   openDatabase(path: string): Promise<Database>
 }
 
+/** Three times as fast as zlib's default level on sheet XML, for about a tenth more bytes. */
+export const ZIP_COMPRESSION_LEVEL = 3
+
 export interface Zipper {
   /** Deflates the contents of `sourceDirectory`, with entry names relative to it. */
   zipDirectory(sourceDirectory: string, targetPath: string, signal: AbortSignal): Promise<void>

@@ -10,7 +10,7 @@ import {
   STORAGE_FORMAT_VERSION,
 } from "./job"
 import { runStep, toStepError } from "./jobStep"
-import { getJobDirectory, getTemporaryDirectory, JOB_RECORD_FILE_NAME } from "./paths"
+import { getJobDirectory, getJobRecordPath, getTemporaryDirectory } from "./paths"
 import type { FileSystem, JobPorts, PrintRequest } from "./ports"
 import { type JobContext, type JobProgress, produceFiles } from "./produceFiles"
 import { describeFailure } from "./storageSpace"
@@ -46,7 +46,7 @@ async function commitJob(
 ): Promise<void> {
   await fileSystem.deletePath(getTemporaryDirectory(job.id))
   const record = JSON.stringify({ version: STORAGE_FORMAT_VERSION, state: { jobs: [job], files } })
-  await writeFile(fileSystem, `${getJobDirectory(job.id)}/${JOB_RECORD_FILE_NAME}`, record)
+  await writeFile(fileSystem, getJobRecordPath(job.id), record)
 }
 
 /** Runs or retries `job`. Never rejects: a job that fails or is cancelled leaves no files. */

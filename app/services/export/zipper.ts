@@ -4,7 +4,7 @@ import { throwIfAborted } from "@/utils/cancellation"
 import { sumValues } from "@/utils/numbers"
 import type { YieldIfDue } from "@/utils/scheduling"
 
-import type { FileSystem, Zipper } from "./ports"
+import { type FileSystem, ZIP_COMPRESSION_LEVEL, type Zipper } from "./ports"
 import { writeFile } from "./writeFile"
 
 /** JSZip holds its input in memory and deflates far slower than native code. */
@@ -23,7 +23,11 @@ async function generateZip(
   yieldIfDue: YieldIfDue,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  const stream = zip.generateInternalStream({ type: "uint8array", compression: "DEFLATE" })
+  const stream = zip.generateInternalStream({
+    type: "uint8array",
+    compression: "DEFLATE",
+    compressionOptions: { level: ZIP_COMPRESSION_LEVEL },
+  })
   const result = stream.accumulate()
   let isSettled = false
   const markSettled = (): void => {

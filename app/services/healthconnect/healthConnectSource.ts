@@ -9,7 +9,7 @@ import {
   type HealthConnectLibrary,
   SDK_STATUS,
 } from "./healthConnectClient"
-import { findHistoryLimit, type HistoryDependencies } from "./historyLimit"
+import { findHistoryLimit, type HistoryDependencies, updateFirstGrantTime } from "./historyLimit"
 import { createRecordQueries } from "./recordQueries"
 import { findStoredMetric, listRecordTypes } from "./recordTypes"
 
@@ -36,7 +36,10 @@ export function createHealthConnectSource(
     getUnavailableReason: async () =>
       (await library.getSdkStatus()) === SDK_STATUS.needsUpdate ? "needsUpdate" : "unsupported",
     describeMetric: (metricKey) => findStoredMetric(metricKey)?.metric ?? null,
-    requestRead: (metricKeys) => client.requestPermissions(listRecordTypes(metricKeys)),
+    async requestRead(metricKeys) {
+      await client.requestPermissions(listRecordTypes(metricKeys))
+      await updateFirstGrantTime(await client.listGrantedTypes(), historyDependencies)
+    },
     getHistoryLimit: () => findHistoryLimit(client, historyDependencies),
 
     count: (metricKey, start, end) =>

@@ -18,11 +18,19 @@ export interface HistoryDependencies {
 const DEFAULT_HISTORY_MS = 30 * DAY_MS
 const FIRST_GRANT_KEY = "heartsheet.firstGrantTime"
 
-/** Returns when the app first saw a grant. That is never before the true time, so the limit is safe. */
-async function loadFirstGrantTime({
-  storage,
-  getCurrentTime,
-}: HistoryDependencies): Promise<number> {
+/**
+ * Stores and returns when the app first saw a grant, or null while there is none. That is never before
+ * the true time, so the limit that follows from it is safe.
+ */
+export async function updateFirstGrantTime(
+  grantedTypes: readonly string[],
+  { storage, getCurrentTime }: HistoryDependencies,
+): Promise<number | null> {
+  if (grantedTypes.length === 0) {
+    // Revoking every permission resets Health Connect's own first-grant time.
+    await storage.removeItem(FIRST_GRANT_KEY)
+    return null
+  }
   const storedTime = Number(await storage.getItem(FIRST_GRANT_KEY))
   if (storedTime > 0) return storedTime
   const now = getCurrentTime()
@@ -35,16 +43,10 @@ export async function findHistoryLimit(
   dependencies: HistoryDependencies,
 ): Promise<number | null> {
   const grantedTypes = await client.listGrantedTypes()
+  const firstGrantTime = await updateFirstGrantTime(grantedTypes, dependencies)
+  if (firstGrantTime === null || (await dependencies.hasHistoryPermission())) return null
+
   const readableTypes = listRecordTypes(METRIC_KEYS).filter((type) => grantedTypes.includes(type))
-  if (readableTypes.length === 0) {
-    // Revoking every permission resets Health Connect's own first-grant time.
-    await dependencies.storage.removeItem(FIRST_GRANT_KEY)
-    return null
-  }
-
-  const firstGrantTime = await loadFirstGrantTime(dependencies)
-  if (await dependencies.hasHistoryPermission()) return null
-
   // No grant precedes the installation, so a record this old proves that history is readable.
   const provingRange = {
     start: 0,

@@ -40,7 +40,7 @@ function roundLength(length: number): number {
 
 export function drawText(x: number, y: number, text: string, style: TextStyle = {}): string {
   const { size = FONT_SIZE.body, color = INK.black, isBold = false, anchor = "start" } = style
-  const printableText = escapeMarkup(text.replace(/[\0-\x1f\x7f-\x9f]/g, " "))
+  const printableText = escapeMarkup(text.replace(/[\0-\x1f\x7f-\x9f\ufffe\uffff]/g, " "))
   return `<text x="${roundLength(x)}" y="${roundLength(y)}" font-size="${size}" fill="${color}" font-weight="${isBold ? 700 : 400}" text-anchor="${anchor}">${printableText}</text>`
 }
 

@@ -24,6 +24,16 @@ export interface StatsAccumulator {
 
 const NO_FIGURES = { mean: null, median: null, min: null, max: null, stdDev: null }
 
+/** The groups are sorted because a clock change can go back across midnight. */
+function groupByPeriod<T extends { day: EpochDay }>(
+  items: readonly T[],
+  getPeriodStart: (day: EpochDay) => EpochDay,
+): [startDay: EpochDay, group: T[]][] {
+  return [...groupBy(items, ({ day }) => getPeriodStart(day))].sort(
+    (left, right) => left[0] - right[0],
+  )
+}
+
 /** `firstDay` is the start of the "all" period. */
 export function createStatsAccumulator(
   metric: MetricDef,
@@ -49,7 +59,7 @@ export function createStatsAccumulator(
     }
 
     for (const { series, collector } of collectors) {
-      const groups = groupBy(collector.getChunks(), ({ day }) => getPeriodStart(day))
+      const groups = groupByPeriod(collector.getChunks(), getPeriodStart)
       for (const [startDay, group] of groups) {
         await yieldIfDue()
         const chunks = group.map(({ chunk }) => chunk)
@@ -60,7 +70,7 @@ export function createStatsAccumulator(
     const byClassification = groupBy(recordings, ({ classification }) => classification)
     for (const classification of ECG_CLASSIFICATIONS) {
       const classified = byClassification.get(classification) ?? []
-      for (const [startDay, group] of groupBy(classified, ({ day }) => getPeriodStart(day))) {
+      for (const [startDay, group] of groupByPeriod(classified, getPeriodStart)) {
         await yieldIfDue()
         addRow(ECG_LABELS[classification], startDay, { count: group.length, ...NO_FIGURES })
       }

@@ -2,8 +2,10 @@ import type { MetricDef } from "@/constants/metrics"
 import type { Provenance } from "@/services/health/provenance"
 import { getEcgLabel, type Sample } from "@/services/health/sample"
 import { listExportedRows } from "@/services/stats/statsRow"
+import { concatTexts } from "@/utils/concatTexts"
 import { memoizeByKey } from "@/utils/memoize"
 import { createTimestampFormatter } from "@/utils/timestamps"
+import type { TimeZone } from "@/utils/timeZone"
 
 import { countScopeSamples, ECG_TRACE_BYTES, estimateStatsRowCount } from "../scopeSize"
 import type { Writer, WriterContext, WriterDefinition } from "../writer"
@@ -11,7 +13,7 @@ import type { Writer, WriterContext, WriterDefinition } from "../writer"
 import { buildFileHeader } from "./fileHeader"
 
 const METRIC_BYTES = 280
-const SAMPLE_BYTES = 460
+const SAMPLE_BYTES = 485
 const STATS_ROW_BYTES = 160
 
 const NO_ECG_MEMBERS = '"ecgClassification":null,"ecgAverageHR":null'
@@ -41,35 +43,51 @@ function serializeEcg(sample: Sample): string {
   })
 }
 
-async function createJsonWriter(context: WriterContext): Promise<Writer> {
-  const file = await context.fileSystem.openFile(context.outputPath)
-  const formatTimestamp = createTimestampFormatter(context.timeZone)
-  const getProvenanceMembers = memoizeByKey(serializeProvenance)
-  let metricSeparator = "\n"
-  let sampleSeparator = "\n"
+/** Creates the serializer of one metric's array elements. A plain quantity's tail is cached. */
+function createSampleSerializer(
+  { key, unit, kind }: MetricDef,
+  timeZone: TimeZone,
+): (sample: Sample) => string {
+  const formatTimestamp = createTimestampFormatter(timeZone)
+  const head = `\n{"metricKey":"${key}","uuid":`
+  let sampleCount = 0
 
-  function serializeSample(sample: Sample, { key, unit }: MetricDef): string {
-    const uuid = JSON.stringify(sample.uuid)
+  function serializeTail(provenance: Provenance, sample?: Sample): string {
+    const { systolic = null, diastolic = null } = sample ?? {}
+    const ecg = sample?.ecg ? serializeEcg(sample) : NO_ECG_MEMBERS
+    return `,${serializeMembers({ systolic, diastolic, unit })},${serializeProvenance(provenance)},${ecg}}`
+  }
+  const getQuantityTail = memoizeByKey(serializeTail)
+
+  return (sample) => {
     const start = formatTimestamp(sample.start)
     const end = sample.end === sample.start ? start : formatTimestamp(sample.end)
-    const provenance = getProvenanceMembers(sample.provenance)
-    const ecg = sample.ecg ? serializeEcg(sample) : NO_ECG_MEMBERS
-    return `{"metricKey":"${key}","uuid":${uuid},"start":"${start}","end":"${end}","value":${sample.value},"systolic":${sample.systolic},"diastolic":${sample.diastolic},"unit":"${unit}",${provenance},${ecg}}`
+    const tail =
+      kind === "quantity"
+        ? getQuantityTail(sample.provenance)
+        : serializeTail(sample.provenance, sample)
+    const separator = sampleCount++ === 0 ? "" : ","
+    return `${separator}${head}${JSON.stringify(sample.uuid)},"start":"${start}","end":"${end}","value":${sample.value}${tail}`
   }
+}
+
+async function createJsonWriter(context: WriterContext): Promise<Writer> {
+  const file = await context.fileSystem.openFile(context.outputPath)
+  let serializeSample: (sample: Sample) => string
+  let metricSeparator = "\n"
 
   await file.write(`{${serializeMembers(buildFileHeader(context))},"metrics":[`)
   return {
     needsEcgTraces: true,
-    async beginMetric({ key, healthKitId, unit, definition }) {
+    async beginMetric(metric) {
+      const { key, healthKitId, unit, definition } = metric
       const members = serializeMembers({ key, healthKitId, unit, definition })
       await file.write(`${metricSeparator}{${members},"samples":[`)
       metricSeparator = ",\n"
-      sampleSeparator = "\n"
+      serializeSample = createSampleSerializer(metric, context.timeZone)
     },
-    async writeSamples(samples, metric) {
-      await file.write(sampleSeparator)
-      await file.write(samples.map((sample) => serializeSample(sample, metric)).join(",\n"))
-      sampleSeparator = ",\n"
+    async writeSamples(samples) {
+      await file.write(concatTexts(samples.map(serializeSample)))
     },
     async endMetric({ stats }) {
       const rows = context.job.includeStats ? listExportedRows(stats) : null

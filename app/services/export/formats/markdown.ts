@@ -7,7 +7,7 @@ import type { MetricResult, WriterContext, WriterDefinition } from "../writer"
 import { renderJobFacts, renderStatsBlocks, writeMarkdown } from "./markdownBlocks"
 
 const HEADER_BYTES = 520
-const METRIC_BYTES = 500
+const METRIC_BYTES = 450
 const STATS_ROW_BYTES = 41
 
 async function writeSummary(

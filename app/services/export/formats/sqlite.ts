@@ -16,7 +16,7 @@ import {
 } from "./sqliteSchema"
 
 const EMPTY_DATABASE_BYTES = 32_768
-const SAMPLE_BYTES = 200
+const SAMPLE_BYTES = 208
 const STATS_ROW_BYTES = 80
 
 function serializeSourceColumns({ sourceName, deviceName }: Provenance): string {

@@ -1,5 +1,6 @@
 import type { MetricDef } from "@/constants/metrics"
 import type { Sample } from "@/services/health/sample"
+import { concatTexts } from "@/utils/concatTexts"
 import type { TimeZone } from "@/utils/timeZone"
 
 import type { FileHandle } from "../../ports"
@@ -32,7 +33,7 @@ export async function openReadingSheets(
 
   async function writeSamples(samples: readonly Sample[]): Promise<void> {
     const fitting = samples.slice(0, MAX_ROW_COUNT - rowCount)
-    await sheet.write(fitting.map((sample) => renderReadingRow(sample, ++rowCount)).join(""))
+    await sheet.write(concatTexts(fitting.map((sample) => renderReadingRow(sample, ++rowCount))))
     if (fitting.length === samples.length) return
 
     await sheet.close()

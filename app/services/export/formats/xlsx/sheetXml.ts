@@ -20,6 +20,7 @@ const HEADER_LINE_POINTS = 17
 
 /** What XML cannot hold or would normalize, and an underscore that would read as an escape. */
 const UNSAFE_CHARACTERS = /[\0-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9a-f]{1,4})/gi
+const NON_ASCII_CHARACTERS = /[\ud800-\udbff][\udc00-\udfff]|[\x80-\ud7ff\ue000-\uffff]/g
 
 export const getColumnName = memoizeByKey(utils.encode_col)
 
@@ -31,10 +32,18 @@ function encodeCharacter(character: string): string {
   return `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`
 }
 
+/** One non-ASCII character would make Hermes store a whole slice of rows at two bytes per character. */
+function toAsciiXml(text: string): string {
+  return escapeMarkup(text).replace(
+    NON_ASCII_CHARACTERS,
+    (character) => `&#${character.codePointAt(0)};`,
+  )
+}
+
 /** Renders a text cell from the quote that closes its reference, so that it can be cached. */
 export function renderTextCellTail(text: string, style: number = GENERAL_STYLE): string {
   if (text === "") return '"/>'
-  const escapedText = escapeMarkup(text.replace(UNSAFE_CHARACTERS, encodeCharacter))
+  const escapedText = toAsciiXml(text.replace(UNSAFE_CHARACTERS, encodeCharacter))
   const styleAttribute = style === GENERAL_STYLE ? "" : ` s="${style}"`
   const spaceAttribute = /^\s|\s$|[\t\n]/.test(text) ? ' xml:space="preserve"' : ""
   return `"${styleAttribute} t="inlineStr"><is><t${spaceAttribute}>${escapedText}</t></is></c>`
