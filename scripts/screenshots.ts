@@ -11,6 +11,8 @@ const VARIANTS = [
   { colorScheme: "light", width: 320, height: 640, textScale: 2 },
 ] as const
 
+const HIDE_DEV_OVERLAY = ".__expo_fast_refresh { display: none !important }"
+
 const README_PICTURES = [
   "light-390-1/home",
   "dark-390-1/scope-custom",
@@ -26,9 +28,12 @@ for (const { colorScheme, width, height, textScale } of VARIANTS) {
       test(tourName, ({ app, page }) =>
         runTour(app, async (stateName) => {
           const pictureName = `${variantName}/${stateName}`
-          await page.screenshot({ path: `test-results/screens/${pictureName}.png` })
+          await page.screenshot({
+            path: `test-results/screens/${pictureName}.png`,
+            style: HIDE_DEV_OVERLAY,
+          })
           if (README_PICTURES.includes(pictureName))
-            await page.screenshot({ path: `docs/images/${stateName}.png` })
+            await page.screenshot({ path: `docs/images/${stateName}.png`, style: HIDE_DEV_OVERLAY })
         }),
       )
     }
@@ -39,5 +44,6 @@ test("report page", async ({ app, page }) => {
   await page.setViewportSize({ width: 716, height: 1300 })
   await app.openHome()
   await app.tapButtons("Reports", "Doctor Visit", "Continue", "Create report")
+  await app.getPreview().getByText("Summary vitals").waitFor()
   await page.getByTitle("Preview of page 1").screenshot({ path: "docs/images/doctor-visit.png" })
 })

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs"
 
-import { expect, type Locator, type Page } from "@playwright/test"
+import { expect, type FrameLocator, type Locator, type Page } from "@playwright/test"
 
 const FORMATS = ["CSV", "XLSX", "JSON", "Markdown", "SQLite"]
 
@@ -26,6 +26,10 @@ export class AppDriver {
 
   getText(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true })
+  }
+
+  getPreview(): FrameLocator {
+    return this.page.getByTitle("Preview of page 1").contentFrame()
   }
 
   async tapButtons(...titles: (string | RegExp)[]): Promise<void> {

@@ -72,7 +72,7 @@ export const SCREEN_TOURS: Record<string, ScreenTour> = {
     await app.tapButtons("Back", "Back", "Doctor Visit", "Continue")
     await visitState("report-details")
     await app.tapButtons("Create report")
-    await app.waitForResult()
+    await app.getPreview().getByText("Summary vitals").waitFor()
     await visitState("report-result")
   },
 
