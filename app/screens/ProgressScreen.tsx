@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect } from "react"
+import { StyleSheet, View } from "react-native"
 
 import { Button } from "@/components/Button"
 import { EmptyState } from "@/components/EmptyState"
@@ -8,6 +9,7 @@ import { getOutputTitle } from "@/components/jobs/jobText"
 import { ProgressMeter } from "@/components/jobs/ProgressMeter"
 import { Screen } from "@/components/Screen"
 import { Text } from "@/components/Text"
+import { SPACING } from "@/constants/theme"
 import { useDisplayFormat } from "@/context/DisplayFormatContext"
 import type { ScreenProps } from "@/navigators/routes"
 import { type ExportJob, getOutputSelection } from "@/services/export/job"
@@ -16,22 +18,26 @@ import { useHistory, useRunner } from "@/stores/stores"
 
 import { useExportFlow } from "./hooks/useExportFlow"
 
+/** Cancel is not in the footer, where the second tap of a double tap on Export would land. */
 function LiveProgress(): ReactElement {
   const format = useDisplayFormat()
   const progress = useRunner((state) => state.progress)
   const step = useRunner((state) => state.step)
   const sampleCount = useRunner((state) => state.sampleCount)
+  const isCancelling = useRunner((state) => state.isCancelling)
+  const cancelJob = useRunner((state) => state.cancelJob)
   return (
-    <>
+    <View style={styles.centered}>
       <ProgressMeter
         progress={progress}
         step={step}
         detail={`${format.formatSampleCount(sampleCount)} read`}
       />
+      <Button variant="secondary" title="Cancel" isBusy={isCancelling} onPress={cancelJob} />
       <Text variant="caption" color="secondary" isCentered>
         If you leave the app or lock the phone, the export waits and goes on when you return.
       </Text>
-    </>
+    </View>
   )
 }
 
@@ -58,8 +64,6 @@ export function ProgressScreen({
   const { jobId } = route.params
   const flow = useExportFlow()
   const job = useHistory((state) => state.jobs.find(({ id }) => id === jobId))
-  const isCancelling = useRunner((state) => state.isCancelling)
-  const cancelJob = useRunner((state) => state.cancelJob)
   const shouldShowResult = useIsFocused() && job?.state === "done"
 
   useEffect(() => {
@@ -70,13 +74,11 @@ export function ProgressScreen({
 
   if (!job) return null
   const isStopped = job.state === "failed" || job.state === "cancelled"
-  const footer = isStopped ? (
+  const footer = isStopped && (
     <>
       <Button variant="secondary" title="Change choices" onPress={() => flow.runAgain(job)} />
       <Button title="Retry" onPress={() => flow.retryJob(job)} />
     </>
-  ) : (
-    <Button variant="secondary" title="Cancel" isBusy={isCancelling} onPress={cancelJob} />
   )
 
   return (
@@ -89,3 +91,7 @@ export function ProgressScreen({
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, gap: SPACING.xl, justifyContent: "center" },
+})

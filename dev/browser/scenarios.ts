@@ -106,6 +106,8 @@ export const SCENARIOS: Record<string, Scenario> = {
     createSource: createSampleSource,
     freeBytes: 2_000_000,
   },
+  "one-week": { label: "One week", createSource: () => createSampleSource(7 / 365) },
+  "one-year": { label: "One year", createSource: () => createSampleSource(1) },
   "ten-years": { label: "Ten years", createSource: () => createSampleSource(10) },
   "limited-history": { label: "Limited history", createSource: createLimitedSource },
   "known": {

@@ -54,7 +54,7 @@ export function ProgressMeter({ progress, step, detail }: ProgressMeterProps): R
 
 const useStyles = createThemedStyles((colors) => ({
   fill: { backgroundColor: colors.tint, borderRadius: RADIUS.pill, height: "100%" },
-  meter: { flexGrow: 1, gap: SPACING.xl, justifyContent: "center" },
+  meter: { gap: SPACING.xl },
   percentage: {
     alignItems: "baseline",
     flexDirection: "row",

@@ -70,7 +70,7 @@ function renderHtml(title: string, pages: readonly string[]): string {
 <style>
 @page { margin: 0 }
 body { margin: 0; background: #fff; font-family: Helvetica, Arial, sans-serif }
-svg { display: block; width: 100%; height: auto; text-rendering: geometricPrecision }
+svg { display: block; width: 100%; height: auto; text-rendering: geometricPrecision; font-variant-ligatures: none }
 section + section { page-break-before: always }
 </style></head><body>${pages.join("")}</body></html>`
 }
