@@ -1,8 +1,8 @@
 import { registerRootComponent } from "expo"
 
 import { DevShell } from "./browser/DevShell"
-import { applyTextScale } from "./browser/textScale"
+import { applyPhoneDimensions } from "./browser/phoneDimensions"
 import { readUrlOptions } from "./browser/urlOptions"
 
-applyTextScale(readUrlOptions().textScale)
+applyPhoneDimensions(readUrlOptions().textScale)
 registerRootComponent(DevShell)

@@ -3,7 +3,7 @@ import { join } from "node:path"
 
 import * as ts from "typescript"
 
-import { createLifelikeSource, runTestExport } from "./support/jobHarness"
+import { createRealisticSource, runTestExport } from "./support/jobHarness"
 import { findJudgementWords } from "./support/judgementWords"
 
 function listLiterals(path: string): string[] {
@@ -40,7 +40,7 @@ test.each([
   { kind: "ai", aiDepth: "complete" },
 ])("no text file of %j holds a judgement word", async (output) => {
   const { files, ports } = await runTestExport({
-    health: createLifelikeSource(),
+    health: createRealisticSource(),
     output,
     metricKeys: ["ecg", "vo2Max"],
     dates: ["2025-01-01", "2025-06-30"],

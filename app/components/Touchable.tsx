@@ -27,7 +27,10 @@ interface TouchableProps extends Pick<
   style?: StyleProp<ViewStyle>
 }
 
-/** The base of every control. It guarantees a role, a label, a state, a minimum size and press feedback. */
+/**
+ * The base of every control. It guarantees a role, a label, a state, a minimum size and press
+ * feedback.
+ */
 export function Touchable({
   label,
   onPress,

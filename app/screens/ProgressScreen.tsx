@@ -8,6 +8,7 @@ import { playLightHaptic } from "@/components/haptics"
 import { getOutputTitle } from "@/components/jobs/jobText"
 import { ProgressMeter } from "@/components/jobs/ProgressMeter"
 import { Screen } from "@/components/Screen"
+import { Section } from "@/components/Section"
 import { Text } from "@/components/Text"
 import { SPACING } from "@/constants/theme"
 import { useDisplayFormat } from "@/context/DisplayFormatContext"
@@ -44,16 +45,14 @@ function LiveProgress(): ReactElement {
 function StoppedJob({ job }: { job: ExportJob }): ReactElement {
   if (job.state === "cancelled")
     return <EmptyState icon="history" message="Export cancelled" hint="No files were kept." />
-  const isStorageFull = job.errorMessage === NOT_ENOUGH_STORAGE
+  const advice =
+    job.errorMessage === NOT_ENOUGH_STORAGE
+      ? "Free up some space, or choose fewer dates or formats."
+      : "No files were kept. Your health data is unchanged."
   return (
-    <>
-      <EmptyState icon="error" message={`${job.failedStep} failed`} hint={job.errorMessage ?? ""} />
-      <Text color="secondary" isCentered>
-        {isStorageFull
-          ? "Free up some space, or choose fewer dates or formats."
-          : "No files were kept. Your health data is unchanged."}
-      </Text>
-    </>
+    <Section title={`Stopped at: ${job.failedStep}`}>
+      <EmptyState icon="error" message={job.errorMessage ?? ""} hint={advice} />
+    </Section>
   )
 }
 

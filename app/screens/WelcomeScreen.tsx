@@ -12,6 +12,7 @@ import { Text } from "@/components/Text"
 import { APP_NAME, MEDICAL_NOTICE, NOT_MEDICAL_ADVICE } from "@/constants/notices"
 import { SPACING } from "@/constants/theme"
 import { useServices } from "@/context/ServicesContext"
+import { useHasLargeText } from "@/context/theme"
 import type { ScreenProps } from "@/navigators/routes"
 import { useHistory, useOverview, useScope, useToast } from "@/stores/stores"
 
@@ -23,6 +24,7 @@ const CONNECTION_FAILED = "Health data couldn't be connected."
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
   const { storeName } = useServices().health
+  const hasLargeText = useHasLargeText()
   const cardStyles = useCardStyles()
   const unavailableReason = useOverview((state) => state.unavailableReason)
   const checkAvailability = useOverview((state) => state.checkAvailability)
@@ -39,13 +41,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
   )
 
   async function connectHealthData(): Promise<void> {
-    await requestAccess()
+    await reportFailure(CONNECTION_FAILED, requestAccess())
     updateSettings({ hasSeenWelcome: true })
     navigation.reset({ index: 0, routes: [{ name: "Home" }] })
   }
-  const [isConnecting, handleConnect] = usePendingAction(() =>
-    reportFailure(CONNECTION_FAILED, connectHealthData()),
-  )
+  const [isConnecting, handleConnect] = usePendingAction(connectHealthData)
 
   return (
     <Screen
@@ -69,7 +69,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
       <View style={styles.hero}>
         <Logo size={88} />
         <Text variant="display" isCentered>
-          {"Your heart data,\nin files you own"}
+          {["Your heart data,", "in files you own"].join(hasLargeText ? " " : "\n")}
         </Text>
       </View>
       <View style={cardStyles.surface}>

@@ -29,7 +29,10 @@ export interface DraftState extends Draft {
   beginDraft(choices: Partial<Draft>): void
   updateDraft(change: Partial<Draft>): void
   updateReportOptions(change: Partial<ReportOptions>): void
-  /** Selects the dates from the first sample to today. Resolves to whether the draft now covers the whole history. */
+  /**
+   * Selects the dates from the first sample to today. Resolves to whether the draft now covers the
+   * whole history.
+   */
   selectAllTime(): Promise<boolean>
   measureDraft(): Promise<void>
   /** Asks for access to older data, then applies the answer to the chosen dates. */

@@ -20,7 +20,7 @@ export interface HistoryState extends StoredState {
   /** Loads the stored state. A job that the last launch left unfinished becomes failed. */
   loadHistory(): Promise<void>
   /** Deletes the partial files of unfinished jobs, and earlier "Share all" zips. */
-  deleteLeftovers(): Promise<void>
+  deleteTemporaryFiles(): Promise<void>
   saveJob(job: ExportJob, files?: readonly ExportFile[]): void
   removeJob(jobId: string): Promise<void>
   deleteFile(file: ExportFile): Promise<void>
@@ -58,7 +58,7 @@ export function createHistoryStore(
           }
         },
 
-        async deleteLeftovers() {
+        async deleteTemporaryFiles() {
           for (const { id, state } of get().jobs) {
             await fileSystem.deletePath(
               state === "done" ? getTemporaryDirectory(id) : getJobDirectory(id),

@@ -18,7 +18,9 @@ export interface OverviewState {
   checkAvailability(): Promise<boolean>
   /** Stops at the first metric that has a sample. */
   checkHasData(): Promise<boolean>
-  /** Reads latest values first, then counts, then 30-day lines. A new call replaces a running one. */
+  /**
+   * Reads latest values first, then counts, then 30-day lines. A new call replaces a running one.
+   */
   refreshOverview(): Promise<void>
 }
 

@@ -14,11 +14,16 @@ import type { Services } from "@/services/services"
 
 import type { HistoryState } from "./historyStore"
 
-/** The one running job. Its progress is kept in memory, so that a tick writes nothing to storage. */
+/**
+ * The one running job. Its progress is kept in memory, so that a tick writes nothing to storage.
+ */
 export interface RunnerState extends JobProgress {
   activeJobId: string | null
   isCancelling: boolean
-  /** Page 1 of each report made since launch, by job id. It holds health values, so it is never stored. */
+  /**
+   * Page 1 of each report made since launch, by job id. It holds health values, so it is never
+   * stored.
+   */
   previews: Readonly<Record<string, PrintRequest | null | undefined>>
   /** Returns the new job's id, or null if a job is already running. */
   startJob(request: JobRequest, reportOptions?: ReportOptions): string | null

@@ -3,7 +3,10 @@ import type { FileSystem } from "@/services/export/ports"
 
 import { EMPTY_STORED_STATE, parseStoredState, type StoredState } from "./storedState"
 
-/** Resolves to the job and files that a finished job recorded, or to null if there is no readable record. */
+/**
+ * Resolves to the job and files that a finished job recorded, or to null if there is no readable
+ * record.
+ */
 export function readJobRecord(jobId: string, fileSystem: FileSystem): Promise<StoredState | null> {
   return fileSystem
     .readText(getJobRecordPath(jobId))

@@ -15,7 +15,9 @@ import {
 import { getOutputDirectory } from "@/services/export/paths"
 import { RANGE_PRESETS } from "@/utils/ranges"
 
-/** Ids and file names become paths that get deleted, so a damaged one must not name another entry. */
+/**
+ * Ids and file names become paths that get deleted, so a damaged one must not name another entry.
+ */
 const pathSegmentSchema = z.string().regex(/^\w[\w.-]*$/)
 const timestampSchema = z.iso.datetime({ offset: true })
 const metricKeysSchema = z.array(z.enum(METRIC_KEYS))

@@ -5,7 +5,9 @@ export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error(CANCELLED_MESSAGE)
 }
 
-/** Settles as `promise` does, or rejects as soon as `signal` aborts. For work without side effects. */
+/**
+ * Settles as `promise` does, or rejects as soon as `signal` aborts. For work without side effects.
+ */
 export function raceWithAbort<T>(promise: Promise<T>, signal: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
     const handleAbort = (): void => reject(new Error(CANCELLED_MESSAGE))

@@ -26,6 +26,10 @@ type DateStyle = keyof typeof DATE_STYLES
 
 const BYTE_UNITS = ["B", "kB", "MB", "GB"]
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, "\u00a0")
+}
+
 export function createDisplayFormat(
   locale: string,
   uses24HourClock: boolean | null,
@@ -55,14 +59,17 @@ export function createDisplayFormat(
     formatDay,
     formatDate,
     formatSampleCount: (count) => `${formatNumber(count)} ${count === 1 ? "sample" : "samples"}`,
-    formatDateRange: (startDate, endDate) => `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    formatDateRange: (startDate, endDate) =>
+      [startDate, endDate].map(formatDate).map(preventLineBreaks).join(" – "),
     formatInstant: (instant, style) =>
       getDateFormat(style).format(toWallClock(instant, getTimeZone())),
     formatBytes(byteCount) {
       let value = byteCount
       let unitIndex = 0
       for (; value >= 999.5 && unitIndex < BYTE_UNITS.length - 1; unitIndex++) value /= 1000
-      return `${formatNumber(value, value < 10 ? 1 : 0)} ${BYTE_UNITS[unitIndex]}`
+      return preventLineBreaks(
+        `${formatNumber(value, value < 10 ? 1 : 0)} ${BYTE_UNITS[unitIndex]}`,
+      )
     },
   }
 }

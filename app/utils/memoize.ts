@@ -1,6 +1,9 @@
 const MAX_CACHE_SIZE = 1024
 
-/** Caches `compute` by the identity of its argument. The cache is emptied when full, to bound memory. */
+/**
+ * Caches `compute` by the identity of its argument. The cache is emptied when full, to bound
+ * memory.
+ */
 export function memoizeByKey<K, V extends string | object>(compute: (key: K) => V): (key: K) => V {
   const cache = new Map<K, V>()
   return (key) => {

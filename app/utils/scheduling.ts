@@ -1,7 +1,9 @@
 /** Long work awaits this between small units of work, so that touches and frames are handled. */
 export type YieldIfDue = () => Promise<void>
 
-/** A timer can cost a whole frame on a phone, so work yields on a time budget, not on every call. */
+/**
+ * A timer can cost a whole frame on a phone, so work yields on a time budget, not on every call.
+ */
 const TIME_BUDGET_MS = 12
 
 export function waitForTimeout(delayMs: number): Promise<void> {

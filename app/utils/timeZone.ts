@@ -1,6 +1,8 @@
 import { DAY_MS, type EpochDay, HOUR_MS, MINUTE_MS } from "./calendar"
 
-/** Returns the UTC offset in minutes, positive east of Greenwich, at an epoch-millisecond instant. */
+/**
+ * Returns the UTC offset in minutes, positive east of Greenwich, at an epoch-millisecond instant.
+ */
 export type OffsetLookup = (instant: number) => number
 
 /** A half-open interval with one UTC offset. */

@@ -19,7 +19,9 @@ export function formatOffset(offsetMinutes: number): string {
   return (offsetMinutes < 0 ? "-" : "+") + formatHoursAndMinutes(Math.abs(offsetMinutes))
 }
 
-/** Creates a formatter of ISO 8601 local times with whole seconds and the offset at that instant. */
+/**
+ * Creates a formatter of ISO 8601 local times with whole seconds and the offset at that instant.
+ */
 export function createTimestampFormatter(timeZone: TimeZone): TimestampFormatter {
   const getDayText = createSegmentCache(timeZone, ({ day, midnight, offsetMinutes }) => ({
     midnight,

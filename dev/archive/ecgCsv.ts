@@ -30,12 +30,12 @@ function joinCells(cells: readonly string[]): string {
 
 /** Parses a file under electrocardiograms/: header rows up to "Unit", then one voltage per row. */
 export function parseEcgCsv(text: string, uuid: string): { sample: Sample; trace: EcgTrace } {
-  const { data: rows, errors } = parse<string[]>(text, {
-    delimiter: ",",
+  const { data: rows, errors } = parse<string[]>(text.replace(/\r\n?/g, "\n"), {
     skipEmptyLines: "greedy",
     transform: (cell) => cell.trim(),
   })
-  if (errors.length > 0) throw new Error(`${errors[0].message}: expected comma-separated values`)
+  const quoteError = errors.find(({ type }) => type === "Quotes")
+  if (quoteError) throw new Error(quoteError.message)
   const headerCount = rows.findIndex(([name]) => name === "Unit") + 1
   const headers = new Map(
     rows.slice(0, headerCount).map(([name, ...cells]) => [name, joinCells(cells)]),
@@ -43,8 +43,7 @@ export function parseEcgCsv(text: string, uuid: string): { sample: Sample; trace
 
   function getHeader(name: string): string {
     const value = headers.get(name)
-    if (value === undefined)
-      throw new Error(`no "${name}" row: expected a comma-separated ECG in English`)
+    if (value === undefined) throw new Error(`no "${name}" row: expected an ECG export in English`)
     return value
   }
 

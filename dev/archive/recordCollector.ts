@@ -64,7 +64,10 @@ function mergePressures(correlations: readonly Sample[][], halves: readonly Samp
   return [...pairs, ...pairPressureHalves([...halvesByKey.values()].flat())]
 }
 
-/** Maps heart records to samples and ignores the rest. Ids come from position, so duplicates survive. */
+/**
+ * Maps heart records to samples and ignores the rest. Ids come from position, so duplicates
+ * survive.
+ */
 export function createRecordCollector(): RecordCollector {
   const internProvenance = createProvenanceInterner()
   const samples: Sample[] = []

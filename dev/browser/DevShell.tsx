@@ -8,6 +8,7 @@ import { loadArchiveSource } from "../archive/archiveSource"
 
 import { createBrowserServices } from "./browserServices"
 import { DevPanel } from "./DevPanel"
+import { FRAMED_MIN_WIDTH, PHONE_WIDTH } from "./phoneDimensions"
 import { type Scenario, SCENARIOS } from "./scenarios"
 import { readUrlOptions } from "./urlOptions"
 
@@ -54,9 +55,10 @@ const SHELL_CSS = `
 :root { color-scheme: light dark }
 main { display: flex; width: 100%; height: 100% }
 aside { display: none }
-@media (min-width: 720px) {
+@media (min-width: ${FRAMED_MIN_WIDTH}px) {
   #root { align-items: center; justify-content: center; gap: 32px }
-  main { width: 390px; max-height: 844px; overflow: hidden; border-radius: 24px; outline: 1px solid #8886 }
+  body > div:has([aria-modal]) { position: fixed; top: 50%; left: calc(50% - 146px); height: 100%; transform: translate(-50%, -50%) }
+  main, body > div:has([aria-modal]) { width: ${PHONE_WIDTH}px; max-height: 844px; overflow: hidden; border-radius: 24px; outline: 1px solid #8886 }
   aside { display: grid; gap: 16px; width: 260px; font: 14px system-ui }
   aside label { display: grid; gap: 4px }
 }`

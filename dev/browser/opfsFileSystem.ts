@@ -3,7 +3,8 @@ import { bytesToHex } from "@noble/hashes/utils"
 
 import type { FileEntry, FileSystem } from "@/services/export/ports"
 
-// Stands in for expo-file-system, with the browser's origin private file system as the document directory.
+// Stands in for expo-file-system, with the browser's origin private file system as the document
+// directory.
 
 async function openDirectory(
   segments: readonly string[],

@@ -54,7 +54,10 @@ function createFailingSource(): HealthSource {
   }
 }
 
-/** Resembles Health Connect. The history permission is declined at first, and granted when asked again. */
+/**
+ * Resembles Health Connect. The history permission is declined at first, and granted when asked
+ * again.
+ */
 function createLimitedSource(): HealthSource {
   const source = createSampleSource()
   let historyLimit: number | null = Date.now() - 45 * DAY_MS

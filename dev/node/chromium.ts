@@ -1,6 +1,5 @@
 import { existsSync } from "node:fs"
 
-import { chromium } from "playwright-core"
 import which from "which"
 
 import type { PrintRequest } from "@/services/export/ports"
@@ -24,6 +23,8 @@ export async function renderPdf({
   widthPoints,
   heightPoints,
 }: PrintRequest): Promise<Buffer> {
+  // Playwright is large, and only reports need it.
+  const { chromium } = await import("playwright-core")
   const browser = await chromium.launch({ executablePath: findChromium() })
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true })

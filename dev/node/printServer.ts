@@ -8,7 +8,10 @@ import { getPrintPort } from "../printPort"
 
 import { renderPdf } from "./chromium"
 
-/** Turns a posted PrintRequest into a PDF. It listens on loopback, and serves only the dev app's origin. */
+/**
+ * Turns a posted PrintRequest into a PDF. It listens on loopback, and serves only the dev app's
+ * origin.
+ */
 export function startPrintServer(appPort: number): Server {
   const allowedOrigins = ["localhost", "127.0.0.1"].map((host) => `http://${host}:${appPort}`)
 

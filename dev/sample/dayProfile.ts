@@ -12,7 +12,9 @@ export interface DayProfile {
   workout: { startHour: number; endHour: number; hasChestStrap: boolean } | null
 }
 
-/** The watch is off for 45 days in every 900, so that long ranges have whole months without data. */
+/**
+ * The watch is off for 45 days in every 900, so that long ranges have whole months without data.
+ */
 const GAP_CYCLE_DAYS = 900
 const GAP_DAYS = 45
 

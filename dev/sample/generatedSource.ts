@@ -48,7 +48,10 @@ function listDays({ start, end }: TimeRange): EpochDay[] {
   return Array.from({ length: Math.ceil(end / DAY_MS) - firstDay }, (_, index) => firstDay + index)
 }
 
-/** Creates a store of lifelike data within `storedRange`. Each UTC day is a fixed function of its date. */
+/**
+ * Creates a store of realistic data within `storedRange`. Each UTC day is a fixed function of its
+ * date.
+ */
 export function createGeneratedSource(
   storedRange: TimeRange,
   yieldIfDue: YieldIfDue,

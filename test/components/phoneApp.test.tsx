@@ -12,7 +12,8 @@ import { createKnownSource } from "../support/knownSource"
 import { createTestDirectory } from "../support/testDirectory"
 import { createTestServices } from "../support/testServices"
 
-// These gestures and system events exist only on a phone, so they run on React Native's own components.
+// These gestures and system events exist only on a phone, so they run on React Native's own
+// components.
 
 jest.mock(
   "react-native-safe-area-context",
@@ -65,7 +66,7 @@ test("a screen reader's Delete action removes a job from History", async () => {
   expect(row.props.accessibilityActions).toEqual([{ name: "delete", label: "Delete" }])
   fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "delete" } })
   await waitFor(
-    () => expect(screen.queryByText("Data export")).not.toBeOnTheScreen(),
+    () => expect(screen.queryByText(/^Data export/)).not.toBeOnTheScreen(),
     QUERY_OPTIONS,
   )
 })

@@ -6,8 +6,8 @@ import JSZip from "jszip"
 
 import { buildExportXml, buildSampleXml } from "../support/archiveBuilders"
 import { readCsvRows } from "../support/fileReaders"
-import { createTestDirectory } from "../support/testDirectory"
 import { buildSample } from "../support/sampleBuilders"
+import { createTestDirectory } from "../support/testDirectory"
 
 /** Later options override the defaults. */
 function runExport(...args: string[]) {

@@ -130,7 +130,7 @@ test("acceptance 9: Cancel leaves a cancelled job and no partial files", async (
   expect(await app.listStoredFiles()).not.toEqual([])
 
   await app.tapButtons("Cancel", "Back", "History")
-  await expect(app.getButton("Data export")).toContainText("Cancelled")
+  await expect(app.getButton(/^Data export/)).toContainText("Cancelled")
   expect(await app.listStoredFiles()).toEqual([])
 })
 
@@ -162,7 +162,7 @@ test("acceptance 11: swiping a job deletes it and its files", async ({ app }) =>
   await app.startExport("Week", ["CSV"])
   await app.waitForResult()
   await app.tapButtons("Back", "History")
-  await app.swipeLeft(app.getButton("Data export"))
+  await app.swipeLeft(app.getButton(/^Data export/))
   await expect(app.getText("No exports yet.")).toBeVisible()
   expect(await app.listStoredFiles()).toEqual([])
 })

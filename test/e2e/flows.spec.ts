@@ -66,7 +66,7 @@ test("an athlete exports a year of HRV and VO₂ max to Excel, and finds those c
 test("a failed read names its step, and Retry finishes the job", async ({ app }) => {
   await app.openHome("failing")
   await app.startExport("Year", ["Markdown"])
-  await expect(app.getText("Reading Heart rate failed")).toBeVisible()
+  await expect(app.getText("Stopped at: Reading Heart rate")).toBeVisible()
   await app.tapButtons("Retry")
   expect((await app.downloadFile()).name).toMatch(/^heart-md-/)
 })
@@ -77,7 +77,7 @@ test("a double tap on Export makes one job", async ({ app }) => {
   await app.getButton("Export").evaluate((button: HTMLElement) => [button.click(), button.click()])
   await app.waitForResult()
   await app.tapButtons("Back", "History")
-  await expect(app.getButton("Data export")).toHaveCount(1)
+  await expect(app.getButton(/^Data export/)).toHaveCount(1)
 })
 
 test("the second tap of a double tap on Export does not land on Cancel", async ({ app, page }) => {
@@ -114,13 +114,13 @@ test.describe("after an export to CSV and JSON", () => {
       (await navigator.storage.getDirectory()).removeEntry("exports", { recursive: true }),
     )
     await app.tapButtons("Back", "History")
-    await expect(app.getButton("Data export")).toContainText("File removed")
+    await expect(app.getButton(/^Data export/)).toContainText("File removed")
   })
 
   test("a short swipe deletes nothing", async ({ app }) => {
     await app.tapButtons("Back", "History")
-    await app.swipeLeft(app.getButton("Data export"), 0.1)
-    await expect.poll(async () => (await app.getButton("Data export").boundingBox())?.x).toBe(20)
+    await app.swipeLeft(app.getButton(/^Data export/), 0.1)
+    await expect.poll(async () => (await app.getButton(/^Data export/).boundingBox())?.x).toBe(20)
     expect(await app.listStoredFiles()).toHaveLength(3)
   })
 
@@ -185,7 +185,7 @@ test("a Complete dataset over 50 MB offers Summary, which can be copied", async 
   await app.selectOptions("Year")
   await expect(page.getByRole("alert")).toContainText("over 50 MB")
   await app.tapButtons("Use Summary")
-  await expect(page.getByRole("status")).toContainText(/About \d+ kB · roughly [\d,]+ tokens/)
+  await expect(page.getByRole("status")).toContainText(/About \d+\skB · roughly [\d,]+ tokens/)
 
   await app.tapButtons("Continue", /^Copy heart-ai-summary/)
   await expect(app.getText("Copied")).toBeVisible()

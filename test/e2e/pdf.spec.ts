@@ -5,7 +5,7 @@ import { REPORT_LIMITS, REPORT_TYPES, type ReportType } from "@/services/export/
 import { DAY_MS } from "@/utils/calendar"
 
 import { createFixedSource } from "../support/fixedSource"
-import { createLifelikeSource, runTestExport } from "../support/jobHarness"
+import { createRealisticSource, runTestExport } from "../support/jobHarness"
 import { findJudgementWords } from "../support/judgementWords"
 import { buildEcgSample } from "../support/sampleBuilders"
 
@@ -19,15 +19,15 @@ const PAPERS = [
 
 /** A year of sample data whose ECGs have each of the seven classifications once. */
 function createSource() {
-  const lifelike = createLifelikeSource()
+  const realistic = createRealisticSource()
   const ecgs = createFixedSource(
     ECG_CLASSIFICATIONS.map((classification, index) =>
       buildEcgSample(START + index * DAY_MS, classification, 70),
     ),
   )
   return {
-    ...lifelike,
-    readPage: (key, ...args) => (key === "ecg" ? ecgs : lifelike).readPage(key, ...args),
+    ...realistic,
+    readPage: (key, ...args) => (key === "ecg" ? ecgs : realistic).readPage(key, ...args),
   }
 }
 

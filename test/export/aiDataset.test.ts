@@ -3,7 +3,7 @@ import { getSeriesLabel, VALUE_SERIES } from "@/services/stats/statsRow"
 import { groupBy } from "@/utils/collections"
 
 import { readCsvRows, readMarkdownTable } from "../support/fileReaders"
-import { createLifelikeSource, runTestExport, selectFormats } from "../support/jobHarness"
+import { createRealisticSource, runTestExport, selectFormats } from "../support/jobHarness"
 import { createKnownSource } from "../support/knownSource"
 import { computeReferenceFigures } from "../support/referenceStats"
 
@@ -12,7 +12,7 @@ describe("the Summary of a year of all 11 metrics", () => {
   let csvRows: Record<string, string>[]
 
   beforeAll(async () => {
-    const health = createLifelikeSource()
+    const health = createRealisticSource()
     summary = (await runTestExport({ health, output: { kind: "ai", aiDepth: "summary" } }))
       .readOutput(/^heart-ai-summary-.*\.md$/)
       .toString()

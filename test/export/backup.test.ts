@@ -7,10 +7,10 @@ import { HealthError } from "@/services/health/healthError"
 import { groupBy } from "@/utils/collections"
 
 import { readCsvRows } from "../support/fileReaders"
-import { createLifelikeSource, runTestExport } from "../support/jobHarness"
+import { createRealisticSource, runTestExport } from "../support/jobHarness"
 
 const BACKUP = {
-  health: createLifelikeSource(),
+  health: createRealisticSource(),
   output: { kind: "backup" },
   dates: ["2025-03-01", "2025-03-20"],
 }

@@ -3,7 +3,7 @@ import { createScopeSize } from "@/services/export/scopeSize"
 
 import {
   ALL_FORMATS,
-  createLifelikeSource,
+  createRealisticSource,
   runTestExport,
   selectFormats,
 } from "../support/jobHarness"
@@ -17,7 +17,7 @@ test.each([
 ])(
   "estimates are within a quarter of the real size for %s of sample data",
   async (_, startDate) => {
-    const setup = { health: createLifelikeSource(), dates: [startDate, "2025-12-31"] }
+    const setup = { health: createRealisticSource(), dates: [startDate, "2025-12-31"] }
     const ratios = {}
     for (const output of [
       ALL_FORMATS,

@@ -23,7 +23,8 @@ import {
 } from "../support/sampleBuilders"
 import { readWorkbook } from "../support/xlsxReader"
 
-// Each format, read back by an independent parser, gives the rows that went in, whatever their text.
+// Each format, read back by an independent parser, gives the rows that went in, whatever their
+// text.
 
 const valueArbitrary = fc.oneof(
   fc.nat(250),

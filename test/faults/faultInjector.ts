@@ -4,8 +4,9 @@ import { createZipper } from "@/services/export/zipper"
 const HANDLE_OPENERS = ["openFile", "openDatabase"]
 
 /**
- * Returns ports that call `onCall` before every call to the store, files, SQLite, zip and printer. If
- * `onCall` throws, the call rejects. The zip port is rebuilt so that its own file calls are included.
+ * Returns ports that call `onCall` before every call to the store, files, SQLite, zip and printer.
+ * If `onCall` throws, the call rejects. The zip port is rebuilt so that its own file calls are
+ * included.
  */
 export function interceptPorts(ports: JobPorts, onCall: (name: string) => void) {
   const openHandles = new Set<object>()

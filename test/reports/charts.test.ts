@@ -2,7 +2,7 @@ import * as fc from "fast-check"
 
 import { getMetric } from "@/constants/metrics"
 import { createTimeAxis, createValueAxis } from "@/services/reports/axes"
-import { thinTrace } from "@/services/reports/ecgThinning"
+import { downsampleTrace } from "@/services/reports/ecgDownsampling"
 import { buildTrendLines } from "@/services/reports/trendLines"
 
 import { generateEcgTrace } from "../../dev/sample/ecgTrace"
@@ -49,7 +49,7 @@ test("a time axis of one day to 20 years has 1 to 11 ticks", () => {
 
 test("thinning an ECG drops points, but no peak or trough", () => {
   const { microvolts } = generateEcgTrace(buildEcgSample(0, "atrialFibrillation", 110))
-  const keptIndexes = new Set(thinTrace(microvolts, 0, microvolts.length - 1))
+  const keptIndexes = new Set(downsampleTrace(microvolts, 0, microvolts.length - 1))
   const extremeIndexes = [...microvolts.keys()].filter(
     (index) =>
       (microvolts[index] - microvolts[index - 1]) * (microvolts[index + 1] - microvolts[index]) < 0,

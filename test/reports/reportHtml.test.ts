@@ -8,7 +8,7 @@ import { DAY_MS } from "@/utils/calendar"
 import { withEvenHeartRates } from "../../dev/sample/evenHeartRates"
 import { PROPERTY_SEED, userTextArbitrary } from "../support/arbitraries"
 import { createFixedSource } from "../support/fixedSource"
-import { createLifelikeSource, runTestExport } from "../support/jobHarness"
+import { createRealisticSource, runTestExport } from "../support/jobHarness"
 import {
   buildEcgSample,
   buildPressureSample,
@@ -94,7 +94,7 @@ describe("Doctor Visit", () => {
         note: "".padEnd(REPORT_LIMITS.noteLength, text),
         ecgUuids: null,
       }
-      const { pages } = await renderReport("doctorVisit", createLifelikeSource(), {
+      const { pages } = await renderReport("doctorVisit", createRealisticSource(), {
         region: "US",
         reportOptions,
       })
@@ -103,7 +103,7 @@ describe("Doctor Visit", () => {
   )
 
   test("previews page 1 alone", async () => {
-    const { preview, pages } = await renderReport("doctorVisit", createLifelikeSource(), {
+    const { preview, pages } = await renderReport("doctorVisit", createRealisticSource(), {
       dates: ["2025-03-01", "2025-03-07"],
     })
     expect(preview!.html.match(/Page \d+ of \d+/g)).toEqual([`Page 1 of ${pages.length}`])

@@ -1,5 +1,5 @@
-import { createServices, launchApp, runToEnd, waitUntil } from "./storeHarness"
 import versionOne from "./storedState.v1.json"
+import { createServices, launchApp, runToEnd, waitUntil } from "./storeHarness"
 
 const STORAGE_KEY = "heartsheet.state"
 

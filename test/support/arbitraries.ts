@@ -4,7 +4,10 @@ import { DAY_MS } from "@/utils/calendar"
 
 export const PROPERTY_SEED = 20_250_101
 
-/** Zones with midnight, half-hour and historical clock changes, each with a date on which one happened. */
+/**
+ * Zones with midnight, half-hour and historical clock changes, each with a date on which one
+ * happened.
+ */
 const CLOCK_CHANGES = [
   ["America/New_York", "2024-11-03"],
   ["America/Sao_Paulo", "2017-10-15"],
@@ -24,7 +27,10 @@ export const clockChangeArbitrary = fc.constantFrom(
   ...CLOCK_CHANGES.map(([timeZoneName, date]) => ({ timeZoneName, instant: Date.parse(date) })),
 )
 
-/** Distances from a clock change: around quarter hours within a day of it, or anywhere within 40 days. */
+/**
+ * Distances from a clock change: around quarter hours within a day of it, or anywhere within 40
+ * days.
+ */
 export const distanceArbitrary = fc.oneof(
   fc
     .tuple(fc.integer({ min: -96, max: 96 }), fc.constantFrom(-1, 0, 30_000))

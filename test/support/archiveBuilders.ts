@@ -20,7 +20,9 @@ export function buildExportXml(records: readonly string[]): string {
   return `<?xml version="1.0" encoding="UTF-8"?>\n<HealthData locale="en_GB">\n${records.join("\n")}\n</HealthData>\n`
 }
 
-/** Blood pressure halves appear both in their Correlation and at the top level, as in a real export. */
+/**
+ * Blood pressure halves appear both in their Correlation and at the top level, as in a real export.
+ */
 export function buildSampleXml({
   metricKey,
   start,

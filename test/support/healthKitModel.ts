@@ -1,13 +1,16 @@
 import type {
   BaseSample,
   CorrelationSample,
-  ElectrocardiogramSample,
   QuantitySample,
   QuantityTypeIdentifier,
   QueryOptionsWithSortOrder,
 } from "@kingstinct/react-native-healthkit"
 
 import type { HealthKitLibrary, SeriesModule } from "@/services/healthkit/healthKitClient"
+
+type ElectrocardiogramSample = Awaited<
+  ReturnType<HealthKitLibrary["queryElectrocardiogramSamples"]>
+>[number]
 
 /** Stored times can have fractions of a millisecond, which are cut on the way to JavaScript. */
 export interface StoredReading {

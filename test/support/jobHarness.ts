@@ -49,7 +49,7 @@ export function selectFormats(...formats: DataFormat[]): OutputSelection {
 
 export const ALL_FORMATS = selectFormats(...DATA_FORMATS)
 
-export function createLifelikeSource(): HealthSource {
+export function createRealisticSource(): HealthSource {
   return createGeneratedSource({ start: Date.UTC(2000, 0), end: TEST_NOW }, async () => {})
 }
 

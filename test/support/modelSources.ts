@@ -9,7 +9,8 @@ import { groupBy, splitIntoChunks } from "@/utils/collections"
 import { HealthConnectModel } from "./healthConnectModel"
 import { HealthKitModel } from "./healthKitModel"
 
-// The real adapters over the library models. The loaders take heart rates and complete pressure pairs.
+// The real adapters over the library models. The loaders take heart rates and complete pressure
+// pairs.
 
 const skipYield = async (): Promise<void> => {}
 

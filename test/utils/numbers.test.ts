@@ -30,6 +30,10 @@ describe("display format", () => {
   })
 
   test("a size that rounds up to 1000 takes the next unit", () => {
-    expect([999, 1500, 999_900].map(format.formatBytes)).toEqual(["999 B", "1,5 kB", "1 MB"])
+    expect([999, 1500, 999_900].map(format.formatBytes)).toEqual([
+      "999\u00a0B",
+      "1,5\u00a0kB",
+      "1\u00a0MB",
+    ])
   })
 })

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable"
@@ -32,8 +32,6 @@ interface JobCardProps {
 }
 
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }]
-/** How far across the screen a swipe must go to delete. */
-const SWIPE_FRACTION = 0.4
 
 export function JobCard({
   job,
@@ -45,14 +43,13 @@ export function JobCard({
   const styles = useStyles()
   const cardStyles = useCardStyles()
   const format = useDisplayFormat()
-  const { width } = useWindowDimensions()
   const swipeable = useRef<SwipeableMethods>(null)
   const isSwiping = useRef(false)
 
   const title = getOutputTitle(getOutputSelection(job))
   const status = hasMissingFile ? FILE_REMOVED : STATE_LABELS[job.state]
   const caption = [
-    `${format.formatInstant(Date.parse(job.createdAt), "dateTime")} · ${status}`,
+    format.formatInstant(Date.parse(job.createdAt), "dateTime"),
     format.formatDateRange(job.rangeStart, job.rangeEnd),
     `${describeMetrics(job)} · ${describeFormats(job)}`,
   ].join("\n")
@@ -71,7 +68,6 @@ export function JobCard({
   return (
     <ReanimatedSwipeable
       ref={swipeable}
-      rightThreshold={width * SWIPE_FRACTION}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={handleSwipe}
@@ -87,7 +83,7 @@ export function JobCard({
       <View style={cardStyles.surface}>
         <Row
           icon={job.reportType ?? job.kind}
-          title={title}
+          title={`${title} · ${status}`}
           caption={caption}
           onPress={() => runUnlessSwiping(onOpen)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -6,6 +6,7 @@ import type { EpochDay } from "@/utils/calendar"
 import { type CustomRangeSelection, selectLastMonths } from "@/utils/ranges"
 
 import { Grid } from "../Grid"
+import { Notice } from "../Notice"
 import { Pill } from "../Pill"
 
 import { DatePicker } from "./DatePicker"
@@ -15,6 +16,7 @@ interface CustomRangeProps {
   selection: CustomRangeSelection
   today: EpochDay
   isAllTime: boolean
+  errorMessage: string | null
   onChange(selection: CustomRangeSelection): void
   onSelectAllTime(): void
 }
@@ -29,6 +31,7 @@ export function CustomRange({
   selection,
   today,
   isAllTime,
+  errorMessage,
   onChange,
   onSelectAllTime,
 }: CustomRangeProps): ReactElement {
@@ -55,6 +58,7 @@ export function CustomRange({
           />
         ))}
       </Grid>
+      {errorMessage ? <Notice isError message={errorMessage} /> : null}
       <Grid columnCount={fitsOneLine ? 3 : 1}>
         {CHIP_MONTH_COUNTS.map((monthCount) => {
           const chip = selectLastMonths(monthCount, today)

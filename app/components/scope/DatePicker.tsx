@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native"
 
 import { SPACING } from "@/constants/theme"
 import { useDisplayFormat } from "@/context/DisplayFormatContext"
+import { useHasLargeText } from "@/context/theme"
 import { addMonths, getMonthStart, getYear, getYearStart, parseIsoDate } from "@/utils/calendar"
 
 import { Button } from "../Button"
@@ -17,6 +18,7 @@ import { YearGrid } from "./YearGrid"
 /** A calendar whose title leads to a year and then a month, so that any date takes four taps. */
 export function DatePicker(props: DateSelectionProps): ReactElement {
   const format = useDisplayFormat()
+  const hasLargeText = useHasLargeText()
   const [view, setView] = useState<"days" | "years" | "months">("days")
   const [month, setMonth] = useState(getMonthStart(parseIsoDate(props.selectedDate)))
   const year = getYear(month)
@@ -66,7 +68,7 @@ export function DatePicker(props: DateSelectionProps): ReactElement {
         <View style={styles.title}>
           <Button
             variant="secondary"
-            icon="expand"
+            icon={hasLargeText ? undefined : "expand"}
             title={monthTitle}
             label={`${monthTitle}, choose year and month`}
             onPress={() => setView("years")}

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 
-import { Notice } from "@/components/Notice"
 import { CustomRange } from "@/components/scope/CustomRange"
 import { RangeSegments, type SegmentPreset } from "@/components/scope/RangeSegments"
 import { SheetField } from "@/components/scope/SheetField"
@@ -54,13 +53,13 @@ export function RangeSection(): ReactElement {
           selection={selection}
           today={today}
           isAllTime={isAllTime}
+          errorMessage={rangeError}
           onChange={changeSelection}
           onSelectAllTime={flow.selectAllTime}
         />
       ) : (
         <Text color="secondary">{format.formatDateRange(startDate, endDate)}</Text>
       )}
-      {rangeError ? <Notice isError message={rangeError} /> : null}
       {isAnnualReport && (
         <SheetField
           label="Calendar year"

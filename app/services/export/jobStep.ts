@@ -28,7 +28,7 @@ export async function runStep<T>(step: string, action: () => Promise<T> | T): Pr
 /** Makes every error of `writer` name `step`, including those thrown while a metric is read. */
 export function bindWriterToStep(writer: Writer, step: string): Writer {
   return {
-    needsEcgTraces: writer.needsEcgTraces,
+    ...writer,
     beginMetric: (metric) => runStep(step, () => writer.beginMetric?.(metric)),
     writeSamples: (samples, metric) => runStep(step, () => writer.writeSamples?.(samples, metric)),
     endMetric: (result) => runStep(step, () => writer.endMetric?.(result)),

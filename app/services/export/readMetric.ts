@@ -39,6 +39,7 @@ export async function readMetric(
   const metric = storeMetric ?? getMetric(metricKey)
   const firstDay = parseIsoDate(job.rangeStart)
   const accumulator = createStatsAccumulator(metric, firstDay, timeZone, yieldIfDue)
+  const needsStats = writers.some((writer) => !writer.ignoresStats)
   let sampleCount = 0
 
   async function writePage(page: readonly Sample[]): Promise<void> {
@@ -46,7 +47,7 @@ export async function readMetric(
     const isEcg = metric.kind === "ecg"
     for (const slice of splitIntoChunks(page, isEcg ? 1 : SLICE_SIZE)) {
       const samples = isEcg ? [await attachEcgTrace(slice[0], context)] : slice
-      accumulator.addSamples(samples)
+      if (needsStats) accumulator.addSamples(samples)
       for (const writer of writers) {
         await yieldIfDue()
         await writer.writeSamples?.(samples, metric)
@@ -58,7 +59,8 @@ export async function readMetric(
 
   async function readPages(): Promise<MetricStatus> {
     const readNextPage = createPageReader(health, metricKey, job.range)
-    // Only the first page may be refused. A later refusal fails the job, since the file would be short.
+    // Only the first page may be refused. A later refusal fails the job, since the file would be
+    // short.
     let page = await raceWithAbort(catchRefusal(readNextPage(), null), signal)
     if (!page) return "refused"
     while (page) {

@@ -16,8 +16,8 @@ export async function assertFreeSpace(
 }
 
 /**
- * Returns the message to show for `error`. Call it before deleting partial files: iOS translates its
- * file errors, so the free space is checked as well as the text.
+ * Returns the message to show for `error`. Call it before deleting partial files: iOS translates
+ * its file errors, so the free space is checked as well as the text.
  */
 export async function describeFailure(error: unknown, fileSystem: FileSystem): Promise<string> {
   const message = getErrorMessage(error)

@@ -15,7 +15,7 @@ export interface MetricResult {
   metric: MetricDef
   status: MetricStatus
   sampleCount: number
-  /** Computed even if `job.includeStats` is false, since summaries always show them. */
+  /** Empty if every writer sets `ignoresStats`. */
   stats: MetricStats
 }
 
@@ -37,9 +37,9 @@ export interface WriterContext extends Omit<JobPorts, "health"> {
 }
 
 /**
- * Receives a job's one pass over the store. Calls never overlap, and every metric of the job is begun
- * and ended, even one without samples. On failure or cancellation the runner aborts all writers
- * alike: it closes what they opened through the context and deletes the job's directory.
+ * Receives a job's one pass over the store. Calls never overlap, and every metric of the job is
+ * begun and ended, even one without samples. On failure or cancellation the runner aborts all
+ * writers alike: it closes what they opened through the context and deletes the job's directory.
  */
 export interface Writer {
   beginMetric?(metric: MetricDef): Promise<void> | void
@@ -49,6 +49,8 @@ export interface Writer {
   finish(results: readonly MetricResult[]): Promise<void>
   /** If any writer sets this, every ECG arrives with `ecg.trace` attached. */
   needsEcgTraces?: boolean
+  /** If every writer sets this, no statistics are computed. */
+  ignoresStats?: boolean
 }
 
 /** One kind of output file. */

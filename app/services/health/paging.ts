@@ -56,7 +56,9 @@ export async function findFirstSample(
   return page ? page[0] : null
 }
 
-/** Returns the earliest start of any sample of `metricKeys` in `range`, or null if there is none. */
+/**
+ * Returns the earliest start of any sample of `metricKeys` in `range`, or null if there is none.
+ */
 export async function findEarliestStart(
   source: HealthSource,
   metricKeys: readonly MetricKey[],

@@ -1,4 +1,6 @@
-/** Where a reading came from. Null, or an empty source field, means that the store recorded nothing. */
+/**
+ * Where a reading came from. Null, or an empty source field, means that the store recorded nothing.
+ */
 export interface Provenance {
   readonly sourceName: string
   readonly sourceBundleId: string
@@ -47,8 +49,8 @@ function isSameProvenance(left: Provenance, right: Provenance): boolean {
 const MAX_INTERNED_COUNT = 64
 
 /**
- * Creates a function that maps equal provenances to one shared object. Writers cache escaped text by
- * that object's identity, so interning affects speed only, never output.
+ * Creates a function that maps equal provenances to one shared object. Writers cache escaped text
+ * by that object's identity, so interning affects speed only, never output.
  */
 export function createProvenanceInterner(): ProvenanceInterner {
   const newestFirst: Provenance[] = []

@@ -17,7 +17,10 @@ export interface RecordBatch {
   /** The readings of the batch's records, in any order. */
   samples: Sample[]
   seriesSpans: SeriesSpan[]
-  /** The batch has every record that starts before this instant. Infinity if the query was exhausted. */
+  /**
+   * The batch has every record that starts before this instant. Infinity if the query was
+   * exhausted.
+   */
   completeBefore: number
 }
 
@@ -25,9 +28,13 @@ export interface RecordBatch {
 export interface RecordQueries {
   /** Fetches about `limit` readings from the oldest records that start in the interval. */
   queryBatch(start: number, end: number, limit: number): Promise<RecordBatch>
-  /** Resolves to an instant at or shortly before the newest reading, or to null if there is none. */
+  /**
+   * Resolves to an instant at or shortly before the newest reading, or to null if there is none.
+   */
   findNewestStart(): Promise<number | null>
-  /** Resolves to the start of the oldest series that is still running at `instant`, or to `instant`. */
+  /**
+   * Resolves to the start of the oldest series that is still running at `instant`, or to `instant`.
+   */
   findSeriesStart?(instant: number): Promise<number>
 }
 

@@ -34,7 +34,9 @@ export interface Sample {
 
 export type ValueField = "value" | "systolic" | "diastolic"
 
-/** Creates a sample without pressure or ECG fields. Positional parameters save an object per row. */
+/**
+ * Creates a sample without pressure or ECG fields. Positional parameters save an object per row.
+ */
 export function createSample(
   metric: MetricDef,
   uuid: string,

@@ -24,7 +24,9 @@ interface CacheEntry extends TimeRange {
 /** Queries run one at a time, so an abandoned count delays the next query by one chunk at most. */
 const CHUNK_MS = 366 * DAY_MS
 
-/** Returns the entry that leaves the least time to count, or null if counting `range` is less work. */
+/**
+ * Returns the entry that leaves the least time to count, or null if counting `range` is less work.
+ */
 function findClosestEntry(entries: readonly CacheEntry[], range: TimeRange): CacheEntry | null {
   let closestEntry: CacheEntry | null = null
   let closestDistance = range.end - range.start
@@ -46,7 +48,9 @@ export function createSampleCounter(source: HealthSource): SampleCounter {
     range: TimeRange,
     signal: AbortSignal,
   ): Promise<number> {
-    /** Counts the samples between two instants. The result is negative if `end` precedes `start`. */
+    /**
+     * Counts the samples between two instants. The result is negative if `end` precedes `start`.
+     */
     async function countInterval(start: number, end: number): Promise<number> {
       if (end < start) return -(await countInterval(end, start))
       let count = 0

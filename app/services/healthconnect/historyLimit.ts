@@ -19,8 +19,8 @@ const DEFAULT_HISTORY_MS = 30 * DAY_MS
 const FIRST_GRANT_KEY = "heartsheet.firstGrantTime"
 
 /**
- * Stores and returns when the app first saw a grant, or null while there is none. That is never before
- * the true time, so the limit that follows from it is safe.
+ * Stores and returns when the app first saw a grant, or null while there is none. That is never
+ * before the true time, so the limit that follows from it is safe.
  */
 export async function updateFirstGrantTime(
   grantedTypes: readonly string[],

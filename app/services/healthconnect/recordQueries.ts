@@ -9,7 +9,9 @@ import type { HealthConnectClient, StoredRecord } from "./healthConnectClient"
 import { toRecordProvenance } from "./recordProvenance"
 import type { RecordContent, StoredMetric } from "./recordTypes"
 
-/** Filters match a record's start, so a series that began this long before a range is looked for. */
+/**
+ * Filters match a record's start, so a series that began this long before a range is looked for.
+ */
 const MAX_SERIES_DURATION_MS = 7 * DAY_MS
 const ALL_TIME = { start: 0, end: Date.UTC(3000, 0) }
 

@@ -24,8 +24,8 @@ const IDENTIFIERS = { systolic: SYSTOLIC_IDENTIFIER, diastolic: DIASTOLIC_IDENTI
 const CORRELATION_MARGIN_MS = HOUR_MS
 
 /**
- * Reads blood pressure. Values come from the two quantity types, since a correlation query has no unit
- * option and misses halves saved alone. Correlations only say which halves belong together.
+ * Reads blood pressure. Values come from the two quantity types, since a correlation query has no
+ * unit option and misses halves saved alone. Correlations only say which halves belong together.
  */
 export function createPressureQueries(metric: MetricDef, client: HealthKitClient): RecordQueries {
   const { library } = client
@@ -49,12 +49,12 @@ export function createPressureQueries(metric: MetricDef, client: HealthKitClient
   }
 
   /** Maps the uuid of each correlated systolic half to the uuid of its diastolic half. */
-  async function queryPartnerUuids(start: number, end: number): Promise<Map<string, string>> {
+  async function queryPairedUuids(start: number, end: number): Promise<Map<string, string>> {
     const correlations = await library.queryCorrelationSamples(
       "HKCorrelationTypeIdentifierBloodPressure",
       selectOverlapping(start - CORRELATION_MARGIN_MS, end + CORRELATION_MARGIN_MS, NO_LIMIT),
     )
-    const partnerUuids = new Map<string, string>()
+    const pairedUuids = new Map<string, string>()
     for (const { objects } of correlations) {
       const systolic = objects.find(
         ({ sampleType }) => sampleType.identifier === SYSTOLIC_IDENTIFIER,
@@ -62,12 +62,12 @@ export function createPressureQueries(metric: MetricDef, client: HealthKitClient
       const diastolic = objects.find(
         ({ sampleType }) => sampleType.identifier === DIASTOLIC_IDENTIFIER,
       )
-      if (systolic && diastolic) partnerUuids.set(systolic.uuid, diastolic.uuid)
+      if (systolic && diastolic) pairedUuids.set(systolic.uuid, diastolic.uuid)
     }
-    return partnerUuids
+    return pairedUuids
   }
 
-  /** Maps uuids to diastolic values, fetching those partners that lie just outside the batch. */
+  /** Maps uuids to diastolic values, fetching those that lie just outside the batch. */
   async function loadDiastolicValues(
     batchHalves: readonly Sample[],
     uuids: ReadonlySet<string>,
@@ -89,16 +89,15 @@ export function createPressureQueries(metric: MetricDef, client: HealthKitClient
       const systolic = await queryHalves("systolic", selectStartingWithin(start, end, limit))
       const diastolic = await queryHalves("diastolic", selectStartingWithin(start, end, limit))
       const completeBefore = Math.min(systolic.completeBefore, diastolic.completeBefore)
-      const partnerUuids = await queryPartnerUuids(start, Math.min(end, completeBefore))
-      const pairedDiastolicUuids = new Set(partnerUuids.values())
+      const pairedUuids = await queryPairedUuids(start, Math.min(end, completeBefore))
+      const pairedDiastolicUuids = new Set(pairedUuids.values())
       const diastolicValues = await loadDiastolicValues(diastolic.halves, pairedDiastolicUuids)
 
       const pairs: Sample[] = []
       const uncorrelated = diastolic.halves.filter(({ uuid }) => !pairedDiastolicUuids.has(uuid))
       for (const half of systolic.halves) {
-        const partnerUuid = partnerUuids.get(half.uuid)
-        if (partnerUuid)
-          pairs.push({ ...half, diastolic: diastolicValues.get(partnerUuid) ?? null })
+        const pairedUuid = pairedUuids.get(half.uuid)
+        if (pairedUuid) pairs.push({ ...half, diastolic: diastolicValues.get(pairedUuid) ?? null })
         else uncorrelated.push(half)
         await client.yieldIfDue()
       }

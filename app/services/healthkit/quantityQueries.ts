@@ -19,7 +19,9 @@ import { toSample } from "./toSample"
 
 const ROWS_PER_YIELD = 1000
 
-/** Reads a quantity type. A row that is a condensed series is replaced by the readings inside it. */
+/**
+ * Reads a quantity type. A row that is a condensed series is replaced by the readings inside it.
+ */
 export function createQuantityQueries(metric: MetricDef, client: HealthKitClient): RecordQueries {
   const { library, seriesModule } = client
   const { identifier, unit } = getQuantityType(metric)

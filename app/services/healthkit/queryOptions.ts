@@ -5,7 +5,10 @@ import type {
 
 import type { MetricDef } from "@/constants/metrics"
 
-/** The store keeps finer times than the whole milliseconds that reach JavaScript, so queries are widened. */
+/**
+ * The store keeps finer times than the whole milliseconds that reach JavaScript, so queries are
+ * widened.
+ */
 export const TIME_MARGIN_MS = 2
 
 export const NO_LIMIT = 0

@@ -1,8 +1,8 @@
 import { clampValue } from "@/utils/numbers"
 
-import { thinTrace } from "./ecgThinning"
+import { downsampleTrace } from "./ecgDownsampling"
 import { CAPTION_STYLE } from "./pageFlow"
-import { drawPath, drawText, INK } from "./svg"
+import { drawPath, drawText, GRAYSCALE } from "./svg"
 
 export const MM_PER_SECOND = 25
 export const MM_PER_MILLIVOLT = 10
@@ -13,11 +13,15 @@ const CALIBRATION_WIDTH = 10
 export const GRID_WIDTH = CALIBRATION_WIDTH + ROW_SECONDS * MM_PER_SECOND
 
 const MM_PER_MICROVOLT = MM_PER_MILLIVOLT / 1000
-/** Trace coordinates are whole hundredths of a millimetre, since Hermes prints integers much faster. */
+/**
+ * Trace coordinates are whole hundredths of a millimetre, since Hermes prints integers much faster.
+ */
 const UNITS_PER_MM = 100
 const TRACE_WIDTH = 0.22
 
-/** Up to ten seconds of a trace. It ends on the next row's first point, so that the line has no gap. */
+/**
+ * Up to ten seconds of a trace. It ends on the next row's first point, so that the line has no gap.
+ */
 export interface TraceRow {
   microvolts: readonly number[]
   samplingRateHz: number
@@ -53,20 +57,20 @@ function buildGridPath(height: number, spacing: number): string {
 
 export function drawGrid(height: number): string {
   return (
-    drawPath(buildGridPath(height, 1), { color: INK.light, width: 0.06 }) +
-    drawPath(buildGridPath(height, MAJOR_GRID_MM), { color: INK.medium, width: 0.12 })
+    drawPath(buildGridPath(height, 1), { color: GRAYSCALE.light, width: 0.06 }) +
+    drawPath(buildGridPath(height, MAJOR_GRID_MM), { color: GRAYSCALE.medium, width: 0.12 })
   )
 }
 
 /** Draws 1 mV for 0.2 s. */
 function drawCalibrationPulse(baseline: number): string {
   const pathData = `M0 ${baseline}h2.5v${-MM_PER_MILLIVOLT}h${MM_PER_SECOND / 5}v${MM_PER_MILLIVOLT}h2`
-  return drawPath(pathData, { color: INK.black, width: TRACE_WIDTH })
+  return drawPath(pathData, { color: GRAYSCALE.black, width: TRACE_WIDTH })
 }
 
 /**
- * Draws a row at true scale. The baseline moves if that keeps the row on the grid. What still does not
- * fit is drawn along the grid's edge, and `isCutOff` is set.
+ * Draws a row at true scale. The baseline moves if that keeps the row on the grid. What still does
+ * not fit is drawn along the grid's edge, and `isCutOff` is set.
  */
 export function drawTraceRow(
   row: TraceRow,
@@ -74,7 +78,7 @@ export function drawTraceRow(
   gridHeight: number,
 ): { svg: string; isCutOff: boolean } {
   const { microvolts, samplingRateHz, startSeconds } = row
-  const indexes = thinTrace(microvolts, row.firstIndex, row.lastIndex)
+  const indexes = downsampleTrace(microvolts, row.firstIndex, row.lastIndex)
   const heights = indexes.map((index) => microvolts[index] * MM_PER_MICROVOLT)
   const minBaseline = Math.ceil(Math.max(MM_PER_MILLIVOLT, ...heights))
   const maxBaseline = Math.floor(gridHeight + Math.min(-MAJOR_GRID_MM, ...heights))
@@ -89,12 +93,12 @@ export function drawTraceRow(
     return `${Math.round(x * UNITS_PER_MM)} ${Math.round(y * UNITS_PER_MM)}`
   })
   const trace = drawPath(`M${coordinates.join("L")}`, {
-    color: INK.black,
+    color: GRAYSCALE.black,
     width: TRACE_WIDTH * UNITS_PER_MM,
   })
   const label = drawText(1, baseline + 3.8, `${startSeconds} s`, {
     ...CAPTION_STYLE,
-    color: INK.black,
+    color: GRAYSCALE.black,
   })
   const svg = `${drawCalibrationPulse(baseline)}${label}<g transform="scale(${1 / UNITS_PER_MM})">${trace}</g>`
   return { svg, isCutOff }

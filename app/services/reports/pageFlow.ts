@@ -1,4 +1,4 @@
-import { drawText, FONT_SIZE, INK, type TextStyle, translateDown } from "./svg"
+import { drawText, FONT_SIZE, GRAYSCALE, type TextStyle, translateDown } from "./svg"
 import { wrapText } from "./textLayout"
 
 /** SVG content with its origin at the top left. A block is never split across pages. */
@@ -20,7 +20,7 @@ export interface PageFlow {
 
 const LINE_SPACING = 1.4
 
-export const CAPTION_STYLE: TextStyle = { size: FONT_SIZE.small, color: INK.dark }
+export const CAPTION_STYLE: TextStyle = { size: FONT_SIZE.small, color: GRAYSCALE.dark }
 
 export function createPageFlow(width: number, height: number): PageFlow {
   const pages: string[][] = []

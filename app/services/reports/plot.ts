@@ -9,7 +9,7 @@ import {
   drawVerticalLine,
   FONT_SIZE,
   HAIRLINE,
-  INK,
+  GRAYSCALE,
   type Point,
   RULE,
 } from "./svg"
@@ -58,11 +58,11 @@ function drawTrendLine(
   { runs, isBackground, isSecondSeries }: TrendLine,
   projectPoint: (point: TrendPoint) => Point,
 ): string {
-  const color = isBackground ? INK.medium : INK.black
+  const color = isBackground ? GRAYSCALE.medium : GRAYSCALE.black
   const hasMarkers = !isBackground && runs.flat().length <= MAX_MARKER_COUNT
   const stroke = {
     color,
-    width: isBackground ? 0.15 : 0.35,
+    width: isBackground ? 0.22 : 0.35,
     isDashed: isSecondSeries && !isBackground,
   }
   const shapes = runs.flatMap((run) => {

@@ -33,7 +33,10 @@ function listMeanAndCount(
   return [mean.toFixed(1), formatCount(values.length)]
 }
 
-/** Returns a row for morning, evening and all: label, systolic mean and count, diastolic mean and count. */
+/**
+ * Returns a row for morning, evening and all: label, systolic mean and count, diastolic mean and
+ * count.
+ */
 export function listMeanRows(readings: readonly PressureReading[]): string[][] {
   const groups = [
     { label: "Morning", group: readings.filter(({ dayPart }) => dayPart === "Morning") },

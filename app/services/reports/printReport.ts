@@ -12,7 +12,7 @@ import {
 } from "./pageFlow"
 import { type Orientation, selectPaper, toMillimetres } from "./paper"
 import { formatDate } from "./reportText"
-import { drawHorizontalLine, drawText, FONT_SIZE, HAIRLINE, INK } from "./svg"
+import { drawHorizontalLine, drawText, FONT_SIZE, HAIRLINE, GRAYSCALE } from "./svg"
 import { truncateText, wrapText } from "./textLayout"
 
 export interface ReportContent {
@@ -47,7 +47,7 @@ function createTitleBlock(title: string, width: number, context: WriterContext):
   return stackBlocks([
     createParagraph(title, width, { size: FONT_SIZE.title, isBold: true }),
     createParagraph(name.replace(/\s+/g, " "), width, { size: FONT_SIZE.heading }),
-    createParagraph(facts, width, { color: INK.dark }),
+    createParagraph(facts, width, { color: GRAYSCALE.dark }),
     createNoteBlock(note, width),
   ])
 }
@@ -76,8 +76,8 @@ section + section { page-break-before: always }
 }
 
 /**
- * Lays out and prints a report. Each page is one SVG in millimetres that spans the paper's width, so
- * lengths print true whatever pixel scale the phone's print engine uses.
+ * Lays out and prints a report. Each page is one SVG in millimetres that spans the paper's width,
+ * so lengths print true whatever pixel scale the phone's print engine uses.
  */
 export async function printReport(content: ReportContent, context: WriterContext): Promise<void> {
   const { title, orientation } = content

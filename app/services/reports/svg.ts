@@ -2,7 +2,13 @@ import { escapeMarkup } from "@/utils/markup"
 
 // All lengths are in millimetres.
 
-export const INK = { black: "#000", dark: "#555", medium: "#999", light: "#d0d0d0", paper: "#fff" }
+export const GRAYSCALE = {
+  black: "#000",
+  dark: "#555",
+  medium: "#999",
+  light: "#d0d0d0",
+  white: "#fff",
+}
 
 export const FONT_SIZE = { title: 7, heading: 4, body: 3.2, small: 2.6 }
 
@@ -31,15 +37,15 @@ export interface StrokeStyle {
   isDashed?: boolean
 }
 
-export const HAIRLINE: StrokeStyle = { color: INK.light, width: 0.15 }
-export const RULE: StrokeStyle = { color: INK.black, width: 0.25 }
+export const HAIRLINE: StrokeStyle = { color: GRAYSCALE.light, width: 0.15 }
+export const RULE: StrokeStyle = { color: GRAYSCALE.black, width: 0.25 }
 
 function roundLength(length: number): number {
   return Math.round(length * 100) / 100
 }
 
 export function drawText(x: number, y: number, text: string, style: TextStyle = {}): string {
-  const { size = FONT_SIZE.body, color = INK.black, isBold = false, anchor = "start" } = style
+  const { size = FONT_SIZE.body, color = GRAYSCALE.black, isBold = false, anchor = "start" } = style
   const printableText = escapeMarkup(text.replace(/[\0-\x1f\x7f-\x9f\ufffe\uffff]/g, " "))
   return `<text x="${roundLength(x)}" y="${roundLength(y)}" font-size="${size}" fill="${color}" font-weight="${isBold ? 700 : 400}" text-anchor="${anchor}">${printableText}</text>`
 }
@@ -73,7 +79,7 @@ export function drawVerticalLine(
 }
 
 export function drawDot({ x, y }: Point, radius: number, color: string, isHollow: boolean): string {
-  return `<circle cx="${roundLength(x)}" cy="${roundLength(y)}" r="${radius}" fill="${isHollow ? INK.paper : color}" stroke="${color}" stroke-width="0.25"/>`
+  return `<circle cx="${roundLength(x)}" cy="${roundLength(y)}" r="${radius}" fill="${isHollow ? GRAYSCALE.white : color}" stroke="${color}" stroke-width="0.25"/>`
 }
 
 export function translateDown(y: number, content: string): string {

@@ -9,7 +9,10 @@ import type { TimeZone } from "@/utils/timeZone"
 import { createSeriesCollector } from "./seriesCollector"
 import { VALUE_SERIES } from "./statsRow"
 
-/** Reads the mean of a metric's first series for each day of `range`, or null for a day without data. */
+/**
+ * Reads the mean of a metric's first series for each day of `range`, or null for a day without
+ * data.
+ */
 export async function readDailyMeans(
   source: HealthSource,
   metric: MetricDef,

@@ -35,6 +35,7 @@ async function createCsvWriter(context: WriterContext): Promise<Writer> {
 
   await file.write(HEADER)
   return {
+    ignoresStats: true,
     writeSamples: (samples, metric) =>
       file.write(samples.map((sample) => formatRow(sample, metric)).join("")),
     finish: () => file.close(),

@@ -79,6 +79,7 @@ async function createJsonWriter(context: WriterContext): Promise<Writer> {
   await file.write(`{${serializeMembers(buildFileHeader(context))},"metrics":[`)
   return {
     needsEcgTraces: true,
+    ignoresStats: !context.job.includeStats,
     async beginMetric(metric) {
       const { key, healthKitId, unit, definition } = metric
       const members = serializeMembers({ key, healthKitId, unit, definition })

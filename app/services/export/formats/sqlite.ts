@@ -49,6 +49,7 @@ async function createSqliteWriter(context: WriterContext): Promise<Writer> {
   await database.executeScript(CREATE_SCHEMA)
   return {
     needsEcgTraces: true,
+    ignoresStats: !context.job.includeStats,
     beginMetric: ({ key, healthKitId, unit, definition }) =>
       database.runStatement(INSERT_METRIC, [key, healthKitId, unit, definition]),
     async writeSamples(samples, { key, unit, kind }) {

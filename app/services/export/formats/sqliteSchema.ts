@@ -1,6 +1,7 @@
 /**
  * The journal is kept in memory because a failed job deletes the file anyway. The index is created
- * before the rows, which arrive in index order: creating it afterwards would sort them all in memory.
+ * before the rows, which arrive in index order: creating it afterwards would sort them all in
+ * memory.
  */
 export const CREATE_SCHEMA = `
 PRAGMA journal_mode = MEMORY;

@@ -1,4 +1,6 @@
-/** A cell's style is its index in styles.xml. Index 0 is General, and these formats follow in order. */
+/**
+ * A cell's style is its index in styles.xml. Index 0 is General, and these formats follow in order.
+ */
 export const NUMBER_FORMATS = ["yyyy-mm-dd", "yyyy-mm-dd hh:mm:ss", "0.0", "0.00"]
 
 export const GENERAL_STYLE = 0

@@ -44,8 +44,8 @@ export function listReadingColumns(metric: MetricDef): Column[] {
 }
 
 /**
- * Returns the nine decimals of a date serial by integer arithmetic, since printing a float is slow on
- * Hermes. It rounds up, because some spreadsheet apps truncate to the second.
+ * Returns the nine decimals of a date serial by integer arithmetic, since printing a float is slow
+ * on Hermes. It rounds up, because some spreadsheet apps truncate to the second.
  */
 function formatDayFraction(millisecondsSinceMidnight: number): string {
   const seconds = (millisecondsSinceMidnight / SECOND_MS) | 0

@@ -20,7 +20,8 @@ const HEADER_LINE_POINTS = 17
 
 /** What XML cannot hold or would normalize, and an underscore that would read as an escape. */
 const UNSAFE_CHARACTERS = /[\0-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9a-f]{1,4})/gi
-const NON_ASCII_CHARACTERS = /[\ud800-\udbff][\udc00-\udfff]|[\x80-\ud7ff\ue000-\uffff]/g
+/** Surrogate pairs are left as they are, since some readers misread a reference above U+FFFF. */
+const NON_ASCII_CHARACTERS = /[\x80-\ud7ff\ue000-\uffff]/g
 
 export const getColumnName = memoizeByKey(utils.encode_col)
 
@@ -32,11 +33,13 @@ function encodeCharacter(character: string): string {
   return `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`
 }
 
-/** One non-ASCII character would make Hermes store a whole slice of rows at two bytes per character. */
+/**
+ * One non-ASCII character would make Hermes store a whole slice of rows at two bytes per character.
+ */
 function toAsciiXml(text: string): string {
   return escapeMarkup(text).replace(
     NON_ASCII_CHARACTERS,
-    (character) => `&#${character.codePointAt(0)};`,
+    (character) => `&#${character.charCodeAt(0)};`,
   )
 }
 

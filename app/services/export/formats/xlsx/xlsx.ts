@@ -74,6 +74,7 @@ async function createXlsxWriter(context: WriterContext): Promise<Writer> {
 
   await fileSystem.createDirectory(`${directory}/${SHEETS_DIRECTORY}`)
   return {
+    ignoresStats: !job.includeStats,
     async beginMetric(metric) {
       readingSheets = await openReadingSheets(metric, timeZone, openSheet)
     },

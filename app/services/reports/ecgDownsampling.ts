@@ -3,10 +3,10 @@ const TOLERANCE_MICROVOLTS = 2
 const MAX_SKIPPED_COUNT = 4
 
 /**
- * Returns the indexes from `firstIndex` to `lastIndex` that the printed line needs: both ends, every
- * peak and trough, and every point that bends the line visibly.
+ * Returns the indexes from `firstIndex` to `lastIndex` that the printed line needs: both ends,
+ * every peak and trough, and every point that bends the line visibly.
  */
-export function thinTrace(
+export function downsampleTrace(
   microvolts: readonly number[],
   firstIndex: number,
   lastIndex: number,
