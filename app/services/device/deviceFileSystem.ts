@@ -7,12 +7,20 @@ import type { FileEntry, FileSystem } from "@/services/export/ports"
 
 import { loadAppleModule } from "../../../modules/heartsheet-native"
 
+/**
+ * The library's own joining leaves square brackets unencoded. Android rejects such a URI, and every
+ * workbook has a part named [Content_Types].xml.
+ */
+function toUri(path: string): string {
+  return `${Paths.document.uri.replace(/\/$/, "")}/${encodeURI(path)}`
+}
+
 export function resolveFile(path: string): File {
-  return new File(Paths.document, path)
+  return new File(toUri(path))
 }
 
 export function resolveDirectory(path: string): Directory {
-  return new Directory(Paths.document, path)
+  return new Directory(toUri(path))
 }
 
 function listEntries(directory: Directory, prefix: string): FileEntry[] {

@@ -7,7 +7,7 @@ import type { ScopeSize } from "./scopeSize"
 const FREE_SPACE_FACTOR = 1.5
 
 /** Tables of digits take far more tokens than prose, which has about four bytes per token. */
-const BYTES_PER_TOKEN = { summary: 1.7, complete: 2.8 }
+const BYTES_PER_TOKEN = { summary: 1.6, complete: 2.6 }
 
 export function estimateOutputBytes(output: OutputSelection, scope: ScopeSize): number {
   const sizes = planOutputs(output).map(({ definition }) =>
