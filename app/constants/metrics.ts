@@ -6,6 +6,8 @@ interface CatalogueEntry {
   displayName: string
   unit: string
   definition: string
+  /** The name of the calculation, where stores use different ones for the same metric. */
+  method?: string
   kind: MetricKind
   /** Decimal places of statistics and displayed values. Readings are never rounded. */
   decimals: number
@@ -51,6 +53,7 @@ const CATALOGUE = {
     unit: "ms",
     definition:
       "How much the time between heartbeats varies, as the standard deviation of those intervals (SDNN).",
+    method: "SDNN",
     kind: "quantity",
     decimals: 2,
   },

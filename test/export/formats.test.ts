@@ -1,3 +1,4 @@
+import JSZip from "jszip"
 import { read } from "xlsx"
 
 import { DATA_FORMATS } from "@/services/export/job"
@@ -130,6 +131,12 @@ describe("a week with heart rates of 60, 70 and 80", () => {
     ]).toMatchObject(
       ["2025-03-04 08:00:00", "2025-03-03", "10.0", "70.0"].map((text) => ({ t: "n", w: text })),
     )
+  })
+
+  test("XLSX date formats have ids outside the built-in range", async () => {
+    const { files } = await JSZip.loadAsync(result.readOutput(/xlsx$/))
+    const stylesXml = await files["xl/styles.xml"].async("string")
+    expect(stylesXml.match(/\d+(?=" formatCode="yyyy)/g)).toEqual(["164", "165"])
   })
 
   test("every XLSX sheet has a frozen header and set widths", async () => {

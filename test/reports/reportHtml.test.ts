@@ -102,6 +102,13 @@ describe("Doctor Visit", () => {
     },
   )
 
+  test("names the method of heart rate variability", async () => {
+    const source = createSource([buildSample("heartRateVariability", START, 40)])
+    expect((await renderReport("doctorVisit", source)).pages[0]).toContain(
+      "Heart rate variability (SDNN)|ms",
+    )
+  })
+
   test("previews page 1 alone", async () => {
     const { preview, pages } = await renderReport("doctorVisit", createRealisticSource(), {
       dates: ["2025-03-01", "2025-03-07"],

@@ -20,7 +20,7 @@ export interface RecordMapping<T extends RecordType = RecordType> {
   recordType: T
   isSeries?: boolean
   /** Where Health Connect's metric differs from the catalogue's. */
-  overrides?: Partial<Pick<MetricDef, "unit" | "definition">>
+  overrides?: Partial<Pick<MetricDef, "unit" | "definition" | "method">>
   getContent(record: RecordResult<T>): RecordContent
 }
 
@@ -58,6 +58,7 @@ const RECORD_MAPPINGS: Partial<Record<MetricKey, RecordMapping>> = {
     overrides: {
       definition:
         "How much the time between heartbeats varies, as the root mean square of successive differences (RMSSD).",
+      method: "RMSSD",
     },
     getContent: ({ time, heartRateVariabilityMillis }) => ({
       readings: [{ time, value: heartRateVariabilityMillis }],

@@ -33,7 +33,7 @@ function listVitalsRows(result: MetricResult, storeName: string): string[][] {
   return stats.all
     .filter((row) => !isCountOnly(row))
     .map((row) => [
-      getSeriesLabel(metric, row.series),
+      getSeriesLabel(metric, row.series) + (metric.method ? ` (${metric.method})` : ""),
       metric.unit,
       ...listFigureCells(row, filterBySeries(stats.day, row.series).length, metric),
     ])

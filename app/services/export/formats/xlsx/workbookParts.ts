@@ -1,5 +1,5 @@
 import JSZip from "jszip"
-import { type CellObject, utils, write } from "xlsx"
+import { type CellObject, SSF, utils, write } from "xlsx"
 
 import { APP_NAME } from "@/constants/notices"
 
@@ -20,6 +20,9 @@ export interface WorkbookOutline {
 
 export const SHEETS_DIRECTORY = "xl/worksheets"
 
+/** SheetJS would pick ids below this, which readers such as readxl take for built-in formats. */
+const FIRST_CUSTOM_FORMAT_ID = 164
+
 export function getSheetPart(sheetIndex: number): string {
   return `${SHEETS_DIRECTORY}/sheet${sheetIndex + 1}.xml`
 }
@@ -31,6 +34,7 @@ function toSheetJsCell(cell: Cell): CellObject | string | null {
 
 /** Builds a workbook in which only Summary has rows. */
 function buildWorkbook({ sheetNames, summaryRows }: WorkbookOutline): ArrayBuffer {
+  NUMBER_FORMATS.forEach((format, index) => SSF.load(format, FIRST_CUSTOM_FORMAT_ID + index))
   // SheetJS numbers styles by first use. Row 1, which the header replaces, fixes that order.
   const styleRow = NUMBER_FORMATS.map((_, index) => ({ value: 0, style: index + 1 }))
   const rows = [styleRow, ...(summaryRows ?? [])].map((cells) => cells.map(toSheetJsCell))
