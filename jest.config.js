@@ -23,7 +23,12 @@ module.exports = {
       ],
       resolver: "react-native-worklets/jest/resolver.js",
       testMatch: ["<rootDir>/test/**/*.test.tsx"],
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Metro takes this component's source. Its compiled form has no worklets.
+        "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+          "react-native-gesture-handler/src/components/$1",
+      },
     },
   ],
 }

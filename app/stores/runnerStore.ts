@@ -30,6 +30,8 @@ export interface RunnerState extends JobProgress {
   /** Returns false if a job is already running. */
   retryJob(job: ExportJob): boolean
   cancelJob(): void
+  /** Known only for jobs started since launch. */
+  getReportOptions(jobId: string): ReportOptions | undefined
   /** Deletes a job and its files, cancelling it first if it is running. */
   deleteJob(jobId: string): Promise<void>
 }
@@ -91,6 +93,8 @@ export function createRunnerStore(
         })
         return true
       },
+
+      getReportOptions: (jobId) => reportOptionsByJob.get(jobId),
 
       cancelJob() {
         set({ isCancelling: true })

@@ -109,7 +109,7 @@ test("blood pressure gives one row for a Correlation, an uncorrelated pair and a
 
 test.each([
   ["as exported", ECG_CSV],
-  ["with semicolons", ECG_CSV.replace(/^([\w ]+),/gm, "$1;")],
+  ["saved again with semicolons", ECG_CSV.replace(/^([^,\n]*),?/gm, "$1;")],
   ["with mixed line ends", ECG_CSV.replace("\n", "\r\n")],
   [
     "saved again by a spreadsheet",

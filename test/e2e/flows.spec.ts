@@ -163,6 +163,14 @@ test("Annual Heart prints a calendar year with the typed name and note", async (
   )
 })
 
+test("changing the choices of a failed report keeps the typed note", async ({ app, page }) => {
+  await app.openHome("failing")
+  await app.tapButtons("Reports", "Doctor Visit", "Continue")
+  await page.getByRole("textbox", { name: "Note" }).fill("Dose changed in May")
+  await app.tapButtons("Create report", "Change choices", "Continue")
+  await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Dose changed in May")
+})
+
 test("ECG Recordings prints a page for each recording that stays selected", async ({
   app,
   page,

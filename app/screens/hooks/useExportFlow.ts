@@ -64,6 +64,10 @@ export function useExportFlow(): ExportFlow {
     startBackup: () => reportFailure(READ_FAILED, prepareBackup()),
     runAgain(job) {
       openScope(createDraftFromJob(job))
+      // Recordings are chosen again, since the range may have moved.
+      draft
+        .getState()
+        .updateReportOptions({ ...runner.getState().getReportOptions(job.id), ecgUuids: null })
       if (job.kind === "backup") void selectAllTime()
     },
     retryJob(job) {
