@@ -56,12 +56,23 @@ function StoppedJob({ job }: { job: ExportJob }): ReactElement {
   )
 }
 
+function StoppedJobActions({ job }: { job: ExportJob }): ReactElement {
+  const flow = useExportFlow()
+  const canRetry = useRunner((state) => state.canRetryJob(job))
+  if (!canRetry) return <Button title="Run again" onPress={() => flow.runAgain(job)} />
+  return (
+    <>
+      <Button variant="secondary" title="Change choices" onPress={() => flow.runAgain(job)} />
+      <Button title="Retry" onPress={() => flow.retryJob(job)} />
+    </>
+  )
+}
+
 export function ProgressScreen({
   navigation,
   route,
 }: ScreenProps<"Progress">): ReactElement | null {
   const { jobId } = route.params
-  const flow = useExportFlow()
   const job = useHistory((state) => state.jobs.find(({ id }) => id === jobId))
   const shouldShowResult = useIsFocused() && job?.state === "done"
 
@@ -73,18 +84,12 @@ export function ProgressScreen({
 
   if (!job) return null
   const isStopped = job.state === "failed" || job.state === "cancelled"
-  const footer = isStopped && (
-    <>
-      <Button variant="secondary" title="Change choices" onPress={() => flow.runAgain(job)} />
-      <Button title="Retry" onPress={() => flow.retryJob(job)} />
-    </>
-  )
 
   return (
     <Screen
       title={getOutputTitle(getOutputSelection(job))}
       onBack={navigation.goBack}
-      footer={footer}
+      footer={isStopped && <StoppedJobActions job={job} />}
     >
       {isStopped ? <StoppedJob job={job} /> : <LiveProgress />}
     </Screen>

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand"
 import {
   createJob,
   type ExportJob,
+  hasSameDates,
   type JobRequest,
   type ReportOptions,
 } from "@/services/export/job"
@@ -27,6 +28,11 @@ export interface RunnerState extends JobProgress {
   previews: Readonly<Record<string, PrintRequest | null | undefined>>
   /** Returns the new job's id, or null if a job is already running. */
   startJob(request: JobRequest, reportOptions?: ReportOptions): string | null
+  /**
+   * Returns whether a retry would produce what was requested. A relaunch discards a report's
+   * options, and a change of time zone can move the range onto other dates.
+   */
+  canRetryJob(job: ExportJob): boolean
   /** Returns false if a job is already running. */
   retryJob(job: ExportJob): boolean
   cancelJob(): void
@@ -81,6 +87,10 @@ export function createRunnerStore(
         completion = executeJob(job)
         return job.id
       },
+
+      canRetryJob: (job) =>
+        (job.kind !== "report" || reportOptionsByJob.has(job.id)) &&
+        hasSameDates(job, services.environment.getTimeZone()),
 
       retryJob(job) {
         if (get().activeJobId) return false

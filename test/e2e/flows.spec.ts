@@ -71,6 +71,21 @@ test("a failed read names its step, and Retry finishes the job", async ({ app })
   expect((await app.downloadFile()).name).toMatch(/^heart-md-/)
 })
 
+test("a stopped report asks for its details again after a relaunch", async ({ app, page }) => {
+  await app.openHome("slow")
+  await app.tapButtons("Reports", "ECG Recordings", "Continue")
+  await app.getText(/^10 of \d+ selected$/).waitFor()
+  await app.tapButtons("Continue", "Create report", "Cancel")
+  await expect(app.getButton("Retry")).toBeVisible()
+
+  await page.reload()
+  await app.tapButtons("History", /^ECG Recordings/)
+  await expect(app.getText("Export cancelled")).toBeVisible()
+  await expect(app.getButton("Retry")).toBeHidden()
+  await app.tapButtons("Run again", "Continue")
+  await expect(app.getText(/^10 of \d+ selected$/)).toBeVisible()
+})
+
 test("a double tap on Export makes one job", async ({ app }) => {
   await app.openHome("known")
   await app.tapButtons("New export", "Continue")

@@ -2,6 +2,7 @@ import { renameSync } from "node:fs"
 
 import { isJobActive } from "@/services/export/job"
 import { zipJobFiles } from "@/services/export/zipJobFiles"
+import { createIntlTimeZone } from "@/utils/intlTimeZone"
 
 import { createTestPorts } from "../support/jobHarness"
 import { createTestDirectory } from "../support/testDirectory"
@@ -9,6 +10,7 @@ import { createTestDirectory } from "../support/testDirectory"
 import {
   createHangingSource,
   createServices,
+  KNOWN_SOURCE,
   launchApp,
   REQUEST,
   runToEnd,
@@ -56,6 +58,36 @@ describe("a running job", () => {
     expect(releaseWakeLock).not.toHaveBeenCalled()
     await waitUntil(() => !stores.history.getState().jobs.some(isJobActive))
     expect(releaseWakeLock).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe("a failed job", () => {
+  const REPORT_REQUEST = { ...REQUEST, output: { kind: "report", reportType: "timeline" } } as const
+
+  async function runFailingJob(request = REQUEST) {
+    const readPage = () => Promise.reject(new Error("Read error"))
+    const services = createServices({ ...KNOWN_SOURCE, readPage })
+    const stores = await launchApp(services)
+    const job = await runToEnd(stores, request)
+    expect(job.state).toBe("failed")
+    return { services, stores, job }
+  }
+
+  test("can be retried after a relaunch", async () => {
+    const { services, job } = await runFailingJob()
+    expect((await launchApp(services)).runner.getState().canRetryJob(job)).toBe(true)
+  })
+
+  test("that is a report can be retried only until a relaunch", async () => {
+    const { services, stores, job } = await runFailingJob(REPORT_REQUEST)
+    expect(stores.runner.getState().canRetryJob(job)).toBe(true)
+    expect((await launchApp(services)).runner.getState().canRetryJob(job)).toBe(false)
+  })
+
+  test("cannot be retried in a time zone that moves its dates", async () => {
+    const { services, stores, job } = await runFailingJob()
+    services.environment.getTimeZone = () => createIntlTimeZone("Pacific/Auckland")
+    expect(stores.runner.getState().canRetryJob(job)).toBe(false)
   })
 })
 

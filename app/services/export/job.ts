@@ -2,6 +2,7 @@ import { isMetricKey, METRIC_KEYS, type MetricKey } from "@/constants/metrics"
 import { formatIsoDate, type IsoDate } from "@/utils/calendar"
 import { getRangeDays, type RangePreset, type TimeRange } from "@/utils/ranges"
 import { createTimestampFormatter } from "@/utils/timestamps"
+import type { TimeZone } from "@/utils/timeZone"
 
 import type { Environment } from "./ports"
 
@@ -113,10 +114,23 @@ export function includesStats(output: OutputSelection): boolean {
   return output.kind !== "data" || output.includeStats
 }
 
+function getRangeDates(
+  range: TimeRange,
+  timeZone: TimeZone,
+): Pick<ExportJob, "rangeStart" | "rangeEnd"> {
+  const { firstDay, lastDay } = getRangeDays(range, timeZone)
+  return { rangeStart: formatIsoDate(firstDay), rangeEnd: formatIsoDate(lastDay) }
+}
+
+/** Returns whether the range of `job` falls on its stored dates in `timeZone`. */
+export function hasSameDates(job: ExportJob, timeZone: TimeZone): boolean {
+  const { rangeStart, rangeEnd } = getRangeDates(job.range, timeZone)
+  return rangeStart === job.rangeStart && rangeEnd === job.rangeEnd
+}
+
 export function createJob(request: JobRequest, environment: Environment): ExportJob {
   const { output, range } = request
   const timeZone = environment.getTimeZone()
-  const { firstDay, lastDay } = getRangeDays(range, timeZone)
   const fixedMetricKey = getFixedMetricKey(output)
   const metricKeys = fixedMetricKey
     ? [fixedMetricKey]
@@ -132,8 +146,7 @@ export function createJob(request: JobRequest, environment: Environment): Export
     reportType: output.kind === "report" ? output.reportType : null,
     aiDepth: output.kind === "ai" ? output.aiDepth : null,
     rangePreset: request.rangePreset,
-    rangeStart: formatIsoDate(firstDay),
-    rangeEnd: formatIsoDate(lastDay),
+    ...getRangeDates(range, timeZone),
     range,
     metricKeys,
     formats,

@@ -98,6 +98,11 @@ export const SCREEN_TOURS: Record<string, ScreenTour> = {
     await app.tapButtons("Cancel")
     await app.getText("Export cancelled").waitFor()
     await visitState("cancelled")
+    await app.tapButtons("Back", "Reports", "Timeline", "Continue", "Create report")
+    await app.page.reload()
+    await app.tapButtons("History", /^Timeline/)
+    await app.getButton("Run again").waitFor()
+    await visitState("interrupted-report")
   },
 
   "failures": async (app, visitState) => {
