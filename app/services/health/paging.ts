@@ -30,6 +30,13 @@ export function createPageReader(
   }
 }
 
+export async function forEachPage(
+  readNextPage: PageReader,
+  onPage: (page: readonly Sample[]) => unknown,
+): Promise<void> {
+  for (let page = await readNextPage(); page; page = await readNextPage()) await onPage(page)
+}
+
 /** Reads a whole range into memory. For sparse metrics only, such as the list of ECGs. */
 export async function readAllSamples(
   source: HealthSource,
@@ -39,7 +46,7 @@ export async function readAllSamples(
 ): Promise<Sample[]> {
   const readNextPage = createPageReader(source, metricKey, range, pageSize)
   const pages: (readonly Sample[])[] = []
-  for (let page = await readNextPage(); page; page = await readNextPage()) pages.push(page)
+  await forEachPage(readNextPage, (page) => pages.push(page))
   return pages.flat()
 }
 

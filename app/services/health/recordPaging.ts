@@ -3,7 +3,7 @@ import { DAY_MS } from "@/utils/calendar"
 
 import { type Cursor, type HealthSource, PAGE_SIZE, type SamplePage } from "./healthSource"
 import { findFirstIndexFrom, takePage } from "./pageBoundary"
-import { createPageReader } from "./paging"
+import { createPageReader, forEachPage } from "./paging"
 import type { Sample } from "./sample"
 
 // Both stores sort records by start only, and a record can be a series of many later readings.
@@ -111,16 +111,16 @@ export function createRecordReads(
         end: start + LATEST_SEARCH_MS,
       })
       let lastSample: Sample | null = null
-      for (let page = await readNextPage(); page; page = await readNextPage()) {
+      await forEachPage(readNextPage, (page) => {
         lastSample = page[page.length - 1] ?? lastSample
-      }
+      })
       return lastSample
     },
 
     async count(metricKey, start, end) {
       const readNextPage = createPageReader({ readPage }, metricKey, { start, end })
       let count = 0
-      for (let page = await readNextPage(); page; page = await readNextPage()) count += page.length
+      await forEachPage(readNextPage, (page) => (count += page.length))
       return count
     },
   }

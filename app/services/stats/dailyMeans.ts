@@ -1,6 +1,6 @@
 import type { MetricDef } from "@/constants/metrics"
 import type { HealthSource } from "@/services/health/healthSource"
-import { createPageReader } from "@/services/health/paging"
+import { createPageReader, forEachPage } from "@/services/health/paging"
 import { groupBy } from "@/utils/collections"
 import { sumValues } from "@/utils/numbers"
 import { getRangeDays, type TimeRange } from "@/utils/ranges"
@@ -20,9 +20,7 @@ export async function readDailyMeans(
   timeZone: TimeZone,
 ): Promise<(number | null)[]> {
   const collector = createSeriesCollector(VALUE_SERIES[metric.kind][0].field, timeZone)
-  const readNextPage = createPageReader(source, metric.key, range)
-  for (let page = await readNextPage(); page; page = await readNextPage())
-    collector.addSamples(page)
+  await forEachPage(createPageReader(source, metric.key, range), collector.addSamples)
 
   const chunksByDay = groupBy(collector.getChunks(), ({ day }) => day)
   const { firstDay, lastDay } = getRangeDays(range, timeZone)
