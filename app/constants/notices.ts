@@ -7,6 +7,8 @@ export const MEDICAL_NOTICE =
 
 export const NO_DATA_OR_ACCESS = "No data or access not allowed"
 
+export const READ_FAILED = "Health data couldn't be read."
+
 export function describeUnsupported(storeName: string): string {
   return `${storeName} does not hold this metric`
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 
 import { Button } from "@/components/Button"
-import { Notice } from "@/components/Notice"
+import { ReadErrorNotice } from "@/components/ReadErrorNotice"
 import { Row } from "@/components/Row"
 import { ListScreen } from "@/components/Screen"
 import { Text } from "@/components/Text"
@@ -14,7 +14,6 @@ import { useDraft } from "@/stores/stores"
 import { toggleItem } from "@/utils/collections"
 
 import { useEcgRecordings } from "./hooks/useEcgRecordings"
-import { READ_FAILED } from "./hooks/useExportFlow"
 
 export function EcgPickerScreen({ navigation }: ScreenProps<"EcgPicker">): ReactElement {
   const format = useDisplayFormat()
@@ -59,11 +58,7 @@ export function EcgPickerScreen({ navigation }: ScreenProps<"EcgPicker">): React
             />
           ) : null,
         ListEmptyComponent: errorMessage ? (
-          <Notice
-            isError
-            message={`${READ_FAILED} ${errorMessage}`}
-            action={{ title: "Retry", onPress: measureDraft }}
-          />
+          <ReadErrorNotice errorMessage={errorMessage} onRetry={measureDraft} />
         ) : (
           <Text color="secondary" isCentered>
             {newestFirst ? "No recordings in this range." : "Loading recordings…"}

@@ -2,11 +2,10 @@ import type { ReactElement } from "react"
 import { Platform } from "react-native"
 
 import { EmptyState } from "@/components/EmptyState"
-import { Notice } from "@/components/Notice"
+import { ReadErrorNotice } from "@/components/ReadErrorNotice"
 import { APP_NAME } from "@/constants/notices"
 import { useOverview } from "@/stores/stores"
 
-import { READ_FAILED } from "../hooks/useExportFlow"
 import { useOpenHealthSettings } from "../hooks/useOpenHealthSettings"
 
 const SETTINGS_HINT =
@@ -26,13 +25,7 @@ export function OverviewStatus(): ReactElement | null {
 
   const errorMessage = overviews.find((overview) => overview.errorMessage)?.errorMessage
   if (errorMessage) {
-    return (
-      <Notice
-        isError
-        message={`${READ_FAILED} ${errorMessage}`}
-        action={{ title: "Retry", onPress: refreshOverview }}
-      />
-    )
+    return <ReadErrorNotice errorMessage={errorMessage} onRetry={refreshOverview} />
   }
   if (overviews.some(({ yearCount }) => yearCount !== 0)) return null
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 
+import { READ_FAILED } from "@/constants/notices"
 import type { AppNavigation } from "@/navigators/routes"
 import type { ExportJob } from "@/services/export/job"
 import { createDraftFromJob, type Draft } from "@/stores/draftDefaults"
@@ -16,7 +17,6 @@ export interface ExportFlow {
 }
 
 const ALREADY_RUNNING = "Another export is running. Wait for it to finish, or cancel it."
-export const READ_FAILED = "Health data couldn't be read."
 
 export function useExportFlow(): ExportFlow {
   const navigation = useNavigation<AppNavigation>()

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react"
 
 import { Notice } from "@/components/Notice"
+import { ReadErrorNotice } from "@/components/ReadErrorNotice"
 import { NO_DATA_OR_ACCESS } from "@/constants/notices"
 import { useDisplayFormat } from "@/context/DisplayFormatContext"
 import { useServices } from "@/context/ServicesContext"
 import { AI_SIZE_LIMIT_BYTES, exceedsAiSizeLimit } from "@/services/export/estimates"
 import { useDraft, useScope, useToast } from "@/stores/stores"
 
-import { READ_FAILED } from "../hooks/useExportFlow"
 import { useOpenHealthSettings } from "../hooks/useOpenHealthSettings"
 
 export function ScopeNotices(): ReactElement {
@@ -27,13 +27,7 @@ export function ScopeNotices(): ReactElement {
 
   return (
     <>
-      {readError ? (
-        <Notice
-          isError
-          message={`${READ_FAILED} ${readError}`}
-          action={{ title: "Retry", onPress: measureDraft }}
-        />
-      ) : null}
+      {readError ? <ReadErrorNotice errorMessage={readError} onRetry={measureDraft} /> : null}
       {historyLimit !== null && (
         <Notice
           message={`${storeName} may be withholding data from before ${format.formatInstant(historyLimit, "date")}. If you continue without allowing it, the export starts on that date.`}
