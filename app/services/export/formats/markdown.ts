@@ -1,14 +1,17 @@
 import { MEDICAL_NOTICE, NOT_MEDICAL_ADVICE } from "@/constants/notices"
 import { sumValues } from "@/utils/numbers"
 
-import { estimateStatsRowCount } from "../scopeSize"
 import type { MetricResult, WriterContext, WriterDefinition } from "../writer"
 
-import { renderJobFacts, renderStatsBlocks, writeMarkdown } from "./markdownBlocks"
+import {
+  estimateStatsBlocksBytes,
+  renderJobFacts,
+  renderStatsBlocks,
+  writeMarkdown,
+} from "./markdownBlocks"
 
 const HEADER_BYTES = 520
 const METRIC_BYTES = 450
-const STATS_ROW_BYTES = 41
 
 async function writeSummary(
   results: readonly MetricResult[],
@@ -37,7 +40,5 @@ async function writeSummary(
 export const markdownFormat: WriterDefinition = {
   createWriter: (context) => ({ finish: (results) => writeSummary(results, context) }),
   estimateBytes: (scope) =>
-    HEADER_BYTES +
-    METRIC_BYTES * scope.metrics.length +
-    STATS_ROW_BYTES * estimateStatsRowCount(scope, "month"),
+    HEADER_BYTES + METRIC_BYTES * scope.metrics.length + estimateStatsBlocksBytes(scope),
 }

@@ -9,12 +9,15 @@ import {
 import { groupBy } from "@/utils/collections"
 
 import { describeAbsence, formatFigures } from "../resultText"
+import { estimateStatsRowCount, type ScopeSize } from "../scopeSize"
 import { writeFile } from "../writeFile"
 import type { MetricResult, WriterContext } from "../writer"
 
 import { buildFileHeader } from "./fileHeader"
 
 // Markdown files hold no source or device name, so nothing in them needs escaping.
+
+const STATS_ROW_BYTES = 41
 
 /** Cells are not padded, which saves an assistant's tokens. */
 export function renderTableRow(cells: readonly string[]): string {
@@ -60,6 +63,10 @@ export function renderStatsBlocks(result: MetricResult, context: WriterContext):
     renderMonthlyTable(rows, metric),
   ])
   return [renderTable(["Whole range", ...FIGURE_HEADERS], overallRows), ...monthlyBlocks]
+}
+
+export function estimateStatsBlocksBytes(scope: ScopeSize): number {
+  return STATS_ROW_BYTES * estimateStatsRowCount(scope, "month")
 }
 
 export function writeMarkdown(blocks: readonly string[], context: WriterContext): Promise<void> {

@@ -2,13 +2,17 @@ import { AI_DEPTH_LABELS } from "@/constants/labels"
 import { NOT_MEDICAL_ADVICE } from "@/constants/notices"
 
 import type { AiDepth } from "../../job"
-import { estimateStatsRowCount, type ScopeSize } from "../../scopeSize"
+import type { ScopeSize } from "../../scopeSize"
 import type { MetricResult, WriterContext } from "../../writer"
-import { renderJobFacts, renderStatsBlocks, renderTable } from "../markdownBlocks"
+import {
+  estimateStatsBlocksBytes,
+  renderJobFacts,
+  renderStatsBlocks,
+  renderTable,
+} from "../markdownBlocks"
 
 const HEADER_BYTES = 1250
 const METRIC_BYTES = 550
-const STATS_ROW_BYTES = 41
 
 const PURPOSE = `This dataset holds one person's heart measurements from their phone's health store, so that an assistant can answer their questions about them. All values are unaltered measurements; no interpretation included. ${NOT_MEDICAL_ADVICE}.`
 
@@ -55,9 +59,5 @@ export async function renderPreamble(
 }
 
 export function estimatePreambleBytes(scope: ScopeSize): number {
-  return (
-    HEADER_BYTES +
-    METRIC_BYTES * scope.metrics.length +
-    STATS_ROW_BYTES * estimateStatsRowCount(scope, "month")
-  )
+  return HEADER_BYTES + METRIC_BYTES * scope.metrics.length + estimateStatsBlocksBytes(scope)
 }
