@@ -45,7 +45,7 @@ export const DARK_COLORS: Colors = {
   scrim: "rgba(0, 0, 0, 0.55)",
 }
 
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 }
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
 export const RADIUS = { tile: 10, card: 14, sheet: 20, pill: 999 }
 export const GUTTER = 20
 export const CARD_PADDING = 14

@@ -42,10 +42,7 @@ export interface ReportOptions {
   ecgUuids: readonly string[] | null
 }
 
-/**
- * The longest name and note that fit page 1, and the most recordings that a phone can print at
- * once.
- */
+/** The name and note must fit page 1. `ecgCount` bounds the HTML that is printed at once. */
 export const REPORT_LIMITS = { nameLength: 60, noteLength: 400, ecgCount: 50 }
 
 export const DEFAULT_REPORT_OPTIONS: ReportOptions = { name: "", note: "", ecgUuids: null }

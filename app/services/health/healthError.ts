@@ -15,16 +15,12 @@ export class HealthError extends Error {
   }
 }
 
-export function isHealthError(error: unknown, code: HealthErrorCode): boolean {
-  return error instanceof HealthError && error.code === code
-}
-
 /** Resolves to `fallback` if the store refuses `query`. Every other error propagates. */
 export async function catchRefusal<T, F>(query: Promise<T>, fallback: F): Promise<T | F> {
   try {
     return await query
   } catch (error) {
-    if (isHealthError(error, "refused")) return fallback
+    if (error instanceof HealthError && error.code === "refused") return fallback
     throw error
   }
 }

@@ -34,7 +34,7 @@ export interface HealthConnectClient {
 }
 
 export const SDK_STATUS = { needsUpdate: 2, available: 3 }
-export const MAX_RECORD_COUNT = 5000
+const MAX_RECORD_COUNT = 5000
 
 function toTimeRangeFilter({
   start,
