@@ -14,11 +14,14 @@ export function createStateStorage(
 ): PersistStorage<StoredState> {
   // Nothing is written before a load has succeeded, so that unread state is never overwritten.
   let isLoaded = false
+  // zustand saves after every change, including changes to fields that are not persisted.
+  let savedText: string | null = null
 
   async function loadState(key: string): Promise<StoredState> {
     let text: string | null = null
     try {
       text = await storage.getItem(key)
+      savedText = text
       if (text !== null) return parseStoredState(text)
     } catch {
       if (text !== null) await storage.setItem(`${key}.unreadable`, text)
@@ -40,7 +43,11 @@ export function createStateStorage(
     },
     async setItem(key, value) {
       if (!isLoaded) return
-      await storage.setItem(key, JSON.stringify(value)).catch((error: unknown) => {
+      const text = JSON.stringify(value)
+      if (text === savedText) return
+      savedText = text
+      await storage.setItem(key, text).catch((error: unknown) => {
+        savedText = null
         showMessage(`History couldn't be saved. ${getErrorMessage(error)}`)
       })
     },

@@ -57,6 +57,24 @@ test("a failed save is shown", async () => {
   expect(toast.getState().message).toBe("History couldn't be saved. database or disk is full")
 })
 
+test("a failed save is made again at the next change", async () => {
+  const services = createServices()
+  const { history, toast } = await launchApp(services)
+  jest.spyOn(services.storage, "setItem").mockRejectedValueOnce(new Error("I/O error"))
+  history.getState().updateSettings({ hasSeenWelcome: true })
+  await waitUntil(() => toast.getState().message)
+  await history.getState().checkFilesExist()
+  expect((await launchApp(services)).history.getState().settings.hasSeenWelcome).toBe(true)
+})
+
+test("state that has not changed is not written again", async () => {
+  const services = createServices()
+  await runToEnd(await launchApp(services))
+  const setItem = jest.spyOn(services.storage, "setItem")
+  await (await launchApp(services)).history.getState().checkFilesExist()
+  expect(setItem).not.toHaveBeenCalled()
+})
+
 test("a job that finished but could not be saved keeps its files at the next launch", async () => {
   const services = createServices()
   const { setItem } = services.storage
